@@ -1,0 +1,35 @@
+const ESM_PACKAGES = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  '@react-navigation',
+  '@bam.tech',
+  '@?firebase',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'uuid',
+  'emoji-regex',
+  'linkifyjs',
+];
+
+export default {
+  testTimeout: 60000,
+  projects: [
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/test/{app,native,release}/**/*.test.js'],
+      setupFilesAfterEnv: ['<rootDir>/test/app/support/setUpJest.js'],
+      transform: {
+        '\\.m?js$': 'babel-jest',
+        '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+      },
+      transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+    },
+    {
+      displayName: 'server',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/{adapters,functions,rules,shared}/**/*.test.js'],
+    },
+  ],
+};
