@@ -41,6 +41,7 @@ module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
   env: { es2022: true },
+  parserOptions: { ecmaVersion: 'latest' },
   ignorePatterns: ['/android/', '/ios/', '/screenshots/', '/test-results/'],
   rules: {
     curly: ['error', 'all'],
