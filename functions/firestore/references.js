@@ -1,0 +1,15 @@
+import { getFirestore } from 'firebase-admin/firestore';
+
+export const getUserRef = userId => getFirestore().doc(`users/${userId}`);
+
+export const getBlockRef = (blockerId, blockedId) =>
+  getFirestore().doc(`users/${blockerId}/blocks/${blockedId}`);
+
+export const getConversationRef = conversationId =>
+  getFirestore().doc(`conversations/${conversationId}`);
+
+export const getMessageRef = (conversationId, messageId) =>
+  getFirestore().doc(`conversations/${conversationId}/messages/${messageId}`);
+
+/** The document that holds a message's content until release. No client can read it. */
+export const getContentRef = messageRef => messageRef.collection('content').doc('body');

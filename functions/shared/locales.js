@@ -1,0 +1,2 @@
+export const LOCALES = ['en', 'fr', 'es', 'ar'];
+export const DEFAULT_LOCALE = 'en';
