@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+import { getFirestore, Timestamp } from 'firebase-admin/firestore';
+import { getPairId } from '../../functions/shared/ids.js';
+
+// Members see only messages sent after they joined, and arranged messages may be in the past.
+const CONVERSATION_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+
+const writeConversation = async (conversationId, { members, ...fields }) => {
+  const createdAtMs = Date.now() - CONVERSATION_AGE_MS;
+  const memberIds = members.map(member => member.uid);
+  await getFirestore()
+    .doc(`conversations/${conversationId}`)
+    .set({
+      ...fields,
+      memberIds,
+      joinedAtByUserId: Object.fromEntries(memberIds.map(uid => [uid, createdAtMs])),
+      isReadOnly: false,
+      createdAt: Timestamp.fromMillis(createdAtMs),
+      lastMessageAt: Timestamp.fromMillis(createdAtMs),
+      lastMessage: null,
+    });
+  return conversationId;
+};
+
+const writeFriendship = (requester, addressee, state) =>
+  getFirestore()
+    .doc(`friendships/${getPairId(requester.uid, addressee.uid)}`)
+    .set({
+      userIds: [requester.uid, addressee.uid].sort(),
+      requesterId: requester.uid,
+      addresseeId: addressee.uid,
+      state,
+      createdAt: Timestamp.now(),
+      respondedAt: state === 'pending' ? null : Timestamp.now(),
+    });
+
+export const arrangeFriendRequest = (requester, addressee) =>
+  writeFriendship(requester, addressee, 'pending');
+
+/** Returns the id of the two users' direct conversation. */
+export const arrangeFriendship = async (requester, addressee) => {
+  await writeFriendship(requester, addressee, 'accepted');
+  return writeConversation(getPairId(requester.uid, addressee.uid), {
+    type: 'direct',
+    name: null,
+    adminId: null,
+    members: [requester, addressee],
+  });
+};
+
+/** Returns the conversation id. `members` does not include `admin`. */
+export const arrangeGroup = ({ admin, members, name = 'Book club' }) =>
+  writeConversation(randomUUID(), {
+    type: 'group',
+    name,
+    adminId: admin.uid,
+    members: [admin, ...members],
+  });

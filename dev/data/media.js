@@ -1,0 +1,22 @@
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { PNG } from 'pngjs';
+import { drawLandscape, LANDSCAPE_SIZE } from '../media/drawLandscape.js';
+import { VOICE_NOTE } from '../media/voiceNote.js';
+
+export const createPngBytes = (sceneIndex = 0) =>
+  PNG.sync.write({ ...LANDSCAPE_SIZE, data: Buffer.from(drawLandscape(sceneIndex)) });
+
+// Relative to the repository root, where every npm script runs: Jest has no import.meta.
+export const readVoiceNoteBytes = () => readFileSync('dev/media/voiceNote.m4a');
+
+/** Stores a sample image or voice note, and returns the content fields of its message. */
+export const arrangeMediaContent = async (objectStore, { kind, sceneIndex }) => {
+  const mediaKey = `media/${randomUUID()}`;
+  if (kind === 'image') {
+    await objectStore.put(mediaKey, createPngBytes(sceneIndex), 'image/png');
+    return { mediaKey, ...LANDSCAPE_SIZE };
+  }
+  await objectStore.put(mediaKey, readVoiceNoteBytes(), 'audio/mp4');
+  return { mediaKey, ...VOICE_NOTE };
+};

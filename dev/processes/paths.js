@@ -1,0 +1,6 @@
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+export const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+
+export const resolveFromRoot = (...segments) => path.join(ROOT_DIRECTORY, ...segments);
