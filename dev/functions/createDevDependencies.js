@@ -1,6 +1,6 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { createGatewayPushSender } from '../../functions/adapters/createGatewayPushSender.js';
 import { createSmtpMailer } from '../../functions/adapters/createSmtpMailer.js';
+import { systemClock } from '../../functions/adapters/systemClock.js';
 import { getLoopbackUrl, HOST } from '../ports.js';
 import { createFakeObjectStore } from '../servers/createFakeObjectStore.js';
 import { OPERATOR_EMAIL, PUSH_GATEWAY_SECRET } from '../settings.js';
@@ -16,6 +16,6 @@ export const createDevDependencies = ports => {
       senderAddress: 'no-reply@tillthen.example',
       operatorAddress: OPERATOR_EMAIL,
     }),
-    clock: { now: Date.now, sleep },
+    clock: systemClock,
   };
 };
