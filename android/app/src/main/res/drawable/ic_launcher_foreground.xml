@@ -1,0 +1,26 @@
+<?xml version="1.0" encoding="utf-8"?>
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="108dp"
+    android:height="108dp"
+    android:viewportWidth="108"
+    android:viewportHeight="108">
+    <path
+        android:pathData="M54,29 a25,25 0 1,1 0,50 a25,25 0 1,1 0,-50"
+        android:strokeAlpha="0.3"
+        android:strokeColor="#FFFFFF"
+        android:strokeWidth="3.6" />
+    <path
+        android:pathData="M54,29 a25,25 0 1,1 -25,25"
+        android:strokeLineCap="round"
+        android:strokeColor="#FFFFFF"
+        android:strokeWidth="3.6" />
+    <path
+        android:pathData="M48.5,50.5 v-4 a5.5,5.5 0 0,1 11,0 v4"
+        android:strokeLineCap="butt"
+        android:strokeColor="#FFFFFF"
+        android:strokeWidth="2.8" />
+    <path
+        android:fillColor="#FFFFFF"
+        android:fillType="evenOdd"
+        android:pathData="M47,49.5 h14 a3,3 0 0,1 3,3 v10.5 a3,3 0 0,1 -3,3 h-14 a3,3 0 0,1 -3,-3 v-10.5 a3,3 0 0,1 3,-3 z M54,55.25 a2.5,2.5 0 1,0 0,5 a2.5,2.5 0 1,0 0,-5 z" />
+</vector>
