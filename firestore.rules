@@ -1,7 +1,7 @@
 rules_version = '2';
 
 // Paths without a match are closed to clients: usernames, message content, reports, signInCodes,
-// rateLimits, uploadClaims, sessionRevocations and deletionJobs. See docs/data-model.md.
+// rateLimits, uploadClaims, mediaRemovals, sessionRevocations and deletionJobs.
 service cloud.firestore {
   match /databases/{database}/documents {
     // An ID token stays valid for up to an hour after its session is revoked or its account is
@@ -13,8 +13,8 @@ service cloud.firestore {
     function isSessionRevoked() {
       let path = /databases/$(database)/documents/sessionRevocations/$(request.auth.uid);
       return exists(path)
-        && (get(path).data.isAccountDeleted
-          || request.auth.token.auth_time < get(path).data.validAfterSec);
+        && (get(path).data.get('isAccountDeleted', false)
+          || request.auth.token.auth_time < get(path).data.get('validAfterSec', 0));
     }
 
     function isUser(userId) {

@@ -1,5 +1,7 @@
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { getPairId } from '../shared/ids.js';
+
 export const getUserRef = userId => getFirestore().doc(`users/${userId}`);
 
 export const getBlockRef = (blockerId, blockedId) =>
@@ -13,3 +15,10 @@ export const getMessageRef = (conversationId, messageId) =>
 
 /** The document that holds a message's content until release. No client can read it. */
 export const getContentRef = messageRef => messageRef.collection('content').doc('body');
+
+export const getUsernameRef = username => getFirestore().doc(`usernames/${username}`);
+
+export const getFriendshipRef = (firstUserId, secondUserId) =>
+  getFirestore().doc(`friendships/${getPairId(firstUserId, secondUserId)}`);
+
+export const getSessionRevocationRef = userId => getFirestore().doc(`sessionRevocations/${userId}`);

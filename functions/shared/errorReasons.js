@@ -15,6 +15,7 @@ export const ERROR_REASONS = Object.freeze({
   friendRequestRateLimited: 'friendRequestRateLimited',
   uploadRateLimited: 'uploadRateLimited',
   signInCodeRateLimited: 'signInCodeRateLimited',
+  reportRateLimited: 'reportRateLimited',
 
   // Profiles
   usernameTooShort: 'usernameTooShort',
@@ -49,6 +50,7 @@ export const ERROR_REASONS = Object.freeze({
   groupNameEmpty: 'groupNameEmpty',
   groupNameTooLong: 'groupNameTooLong',
   groupFull: 'groupFull',
+  groupMembersRequired: 'groupMembersRequired',
   notGroup: 'notGroup',
   notAdmin: 'notAdmin',
   notMember: 'notMember',

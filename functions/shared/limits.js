@@ -31,3 +31,4 @@ export const MAX_SEARCHES_PER_MINUTE = 120;
 export const MAX_FRIEND_REQUESTS_PER_DAY = 100;
 export const MAX_UPLOADS_PER_DAY = 200;
 export const MAX_SIGN_IN_CODES_PER_HOUR = 5;
+export const MAX_REPORTS_PER_DAY = 50;

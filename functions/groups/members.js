@@ -1,0 +1,90 @@
+import { getFirestore, Timestamp } from 'firebase-admin/firestore';
+
+import { assertOtherUser } from '../accounts/userChecks.js';
+import { createRefusal } from '../callables/createRefusal.js';
+import { enqueueConversationDeletion } from '../deletions/enqueueDeletionJob.js';
+import { deleteMatches } from '../firestore/pages.js';
+import { getConversationRef, getFriendshipRef, getUserRef } from '../firestore/references.js';
+import { assertFriends } from '../friends/friendships.js';
+import { ERROR_REASONS } from '../shared/errorReasons.js';
+import { MAX_GROUP_MEMBER_COUNT } from '../shared/limits.js';
+import { assertGroup, assertGroupAdmin, isMember } from './groupChecks.js';
+
+export const addMember = ({ clock }, { userId: adminId, input: { conversationId, userId } }) =>
+  getFirestore().runTransaction(async transaction => {
+    const [group, friendship] = await transaction.getAll(
+      getConversationRef(conversationId),
+      getFriendshipRef(adminId, userId),
+    );
+    assertGroupAdmin(group, adminId);
+    const { memberIds, joinedAtByUserId } = group.data();
+    if (memberIds.includes(userId)) {
+      throw createRefusal(
+        'already-exists',
+        ERROR_REASONS.alreadyMember,
+        `user ${userId} is already a member`,
+      );
+    }
+    if (memberIds.length >= MAX_GROUP_MEMBER_COUNT) {
+      throw createRefusal(
+        'failed-precondition',
+        ERROR_REASONS.groupFull,
+        `a group has at most ${MAX_GROUP_MEMBER_COUNT} members`,
+      );
+    }
+    assertFriends(friendship, userId);
+
+    transaction.update(group.ref, {
+      memberIds: [...memberIds, userId],
+      joinedAtByUserId: { ...joinedAtByUserId, [userId]: clock.now() },
+    });
+  });
+
+const findLongestStandingId = (memberIds, joinedAtByUserId) =>
+  memberIds.toSorted((first, second) => joinedAtByUserId[first] - joinedAtByUserId[second])[0];
+
+/** Passes on the admin role if `userId` has it, and deletes the group if nobody remains. */
+const writeMemberRemoval = (transaction, group, userId, now) => {
+  const { adminId, memberIds, joinedAtByUserId } = group.data();
+  const remainingIds = memberIds.filter(memberId => memberId !== userId);
+
+  transaction.delete(getUserRef(userId).collection('conversationSettings').doc(group.id));
+  if (remainingIds.length === 0) {
+    enqueueConversationDeletion(transaction, group.ref, now);
+    return;
+  }
+  transaction.update(group.ref, {
+    adminId: adminId === userId ? findLongestStandingId(remainingIds, joinedAtByUserId) : adminId,
+    memberIds: remainingIds,
+    joinedAtByUserId: Object.fromEntries(remainingIds.map(id => [id, joinedAtByUserId[id]])),
+  });
+};
+
+/**
+ * Ends the membership of `userId` once `authorize(groupSnapshot)` has passed. It succeeds for a
+ * former member too, so that a retry finishes the removal of their pending receipts.
+ */
+const endMembership = async (clock, { conversationId, userId }, authorize) => {
+  const groupRef = getConversationRef(conversationId);
+
+  await getFirestore().runTransaction(async transaction => {
+    const group = await transaction.get(groupRef);
+    authorize?.(group);
+    if (isMember(group, userId)) {
+      assertGroup(group);
+      writeMemberRemoval(transaction, group, userId, Timestamp.fromMillis(clock.now()));
+    }
+  });
+
+  await deleteMatches(
+    groupRef.collection('receipts').where('userId', '==', userId).where('revealedAt', '==', null),
+  );
+};
+
+export const removeMember = ({ clock }, { userId: adminId, input }) => {
+  assertOtherUser(adminId, input.userId);
+  return endMembership(clock, input, group => assertGroupAdmin(group, adminId));
+};
+
+export const leaveGroup = ({ clock }, { userId, input: { conversationId } }) =>
+  endMembership(clock, { conversationId, userId });
