@@ -12,13 +12,19 @@ import { reloadFunctionsOnChange } from '../dev/processes/startEmulators.js';
 import { TEST_PORT_OFFSET } from './support/environment.js';
 
 runCommand(async () => {
-  const { values, positionals } = parseArgs({ options: { serve: { type: 'boolean' } }, allowPositionals: true });
+  const { values, positionals } = parseArgs({
+    options: { serve: { type: 'boolean' } },
+    allowPositionals: true,
+  });
   const { logPath } = await startBackend(TEST_PORT_OFFSET);
   if (values.serve) {
     reloadFunctionsOnChange();
     console.log(`Ready (pid ${process.pid}). Function logs: ${logPath}`);
     return;
   }
-  const [exitCode] = await once(trackProcess(spawn('npx', ['jest', ...positionals], { stdio: 'inherit' })), 'exit');
+  const [exitCode] = await once(
+    trackProcess(spawn('npx', ['jest', ...positionals], { stdio: 'inherit' })),
+    'exit',
+  );
   await shutDown(exitCode);
 });

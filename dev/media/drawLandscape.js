@@ -33,7 +33,11 @@ export const drawLandscape = sceneIndex => {
     for (let row = 0; row < height; row += 1) {
       const sunDistance = Math.hypot(column - sunX * width, row - 0.38 * height);
       const sunOpacity = Math.max(46 - sunDistance, 0.45 * (1 - sunDistance / 190));
-      let color = mixColors(mixColors(zenith, horizon, row / (0.6 * height)), SUN_COLOR, sunOpacity);
+      let color = mixColors(
+        mixColors(zenith, horizon, row / (0.6 * height)),
+        SUN_COLOR,
+        sunOpacity,
+      );
       for (const ridge of ridges.filter(({ topRow }) => row > topRow)) {
         color = mixColors(color, ridge.color, row - ridge.topRow);
       }

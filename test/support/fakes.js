@@ -17,7 +17,8 @@ export const callFakeServers = async (method, path, query) => {
   return response;
 };
 
-export const listPushes = async token => (await callFakeServers('GET', '/pushes', { token })).json();
+export const listPushes = async token =>
+  (await callFakeServers('GET', '/pushes', { token })).json();
 
 export const listMail = async to => (await callFakeServers('GET', '/mail', { to })).json();
 
