@@ -1,0 +1,19 @@
+import { createAccountFunctions } from './createAccountFunctions.js';
+import { createMediaFunctions } from './media/createMediaFunctions.js';
+import { createMessageFunctions } from './messages/createMessageFunctions.js';
+
+/**
+ * Builds every Cloud Function, keyed by its deployed name. The entry initializes the default
+ * Firebase app and supplies the services.
+ *
+ * @param {object} services
+ * @param {object} services.pushSender `send(token, title, body, data)`
+ * @param {object} services.objectStore The methods of `createS3ObjectStore`'s result.
+ * @param {object} services.mailer `send({ to, subject, text })`, `sendToOperator({ subject, text })`
+ * @param {object} services.clock `now()` in ms, `sleep(durationMs)`
+ */
+export const createFunctions = services => ({
+  ...createAccountFunctions(services),
+  ...createMessageFunctions(services),
+  ...createMediaFunctions(services),
+});

@@ -1,0 +1,57 @@
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { logFailure } from '../callables/logFailure.js';
+import { deleteDocuments, forEachPage } from '../firestore/queries.js';
+
+const PAGE_SIZE = 400;
+
+// Each document names an object that is still to be removed, so an outage only delays removal.
+const getRemovalQueue = () => getFirestore().collection('mediaRemovals');
+
+/** Adds a removal to `batch`. After the commit, pass the result to `completeMediaRemovals`. */
+export const queueMediaRemoval = (batch, key) => {
+  const ref = getRemovalQueue().doc();
+  batch.create(ref, { key });
+  return { ref, key };
+};
+
+/** Removes the queued objects. On failure they stay queued for `retryMediaRemovals`. */
+export const completeMediaRemovals = async (objectStore, removals) => {
+  if (removals.length === 0) {
+    return;
+  }
+  try {
+    await objectStore.remove(removals.map(removal => removal.key));
+    await deleteDocuments(removals);
+  } catch (error) {
+    logFailure('completeMediaRemovals', error, { removalIds: removals.map(({ ref }) => ref.id) });
+  }
+};
+
+export const retryMediaRemovals = objectStore =>
+  forEachPage(getRemovalQueue(), PAGE_SIZE, snapshots =>
+    completeMediaRemovals(
+      objectStore,
+      snapshots.map(snapshot => ({ ref: snapshot.ref, key: snapshot.get('key') })),
+    ),
+  );
+
+/** Removes one object that no message refers to, or queues its removal if the store fails. */
+export const removeMedia = (objectStore, key) =>
+  objectStore.remove([key]).catch(() => getRemovalQueue().add({ key }));
+
+/** Removes the objects under `prefix` for which `shouldRemove({ key, modifiedAt })` is true. */
+export const removeObjectsByPrefix = async (objectStore, prefix, shouldRemove = () => true) => {
+  const keys = [];
+  for await (const object of objectStore.list(prefix)) {
+    if (shouldRemove(object)) {
+      keys.push(object.key);
+    }
+    if (keys.length === PAGE_SIZE) {
+      await objectStore.remove(keys.splice(0));
+    }
+  }
+  if (keys.length > 0) {
+    await objectStore.remove(keys);
+  }
+};

@@ -1,0 +1,82 @@
+import { getFirestore, Timestamp } from 'firebase-admin/firestore';
+
+import { logFailure } from '../callables/logFailure.js';
+import { getDocuments } from '../firestore/queries.js';
+import { getContentRef } from '../firestore/references.js';
+import { splitIntoChunks } from '../utilities/splitIntoChunks.js';
+import { pickContent } from './messageContent.js';
+
+const BATCH_SIZE = 100;
+const MAX_ATTEMPT_COUNT = 5;
+
+/**
+ * Pairs each message snapshot with its content document, as the unlock job handles them.
+ * A message without one was deleted or fully released since its snapshot, and is left out.
+ */
+export const loadPendingMessages = async messageSnapshots => {
+  const contentSnapshots = await getDocuments(
+    messageSnapshots.map(({ ref }) => getContentRef(ref)),
+  );
+  return messageSnapshots
+    .map((snapshot, index) => ({
+      ...snapshot.data(),
+      id: snapshot.id,
+      conversationId: snapshot.ref.parent.parent.id,
+      snapshot,
+      contentSnapshot: contentSnapshots[index],
+    }))
+    .filter(message => message.contentSnapshot.exists);
+};
+
+const reloadDueMessages = async (messages, nowMs) => {
+  const snapshots = await getDocuments(messages.map(({ snapshot }) => snapshot.ref));
+  return loadPendingMessages(
+    snapshots.filter(
+      snapshot =>
+        snapshot.get('state') === 'locked' && snapshot.get('unlockAt').toMillis() <= nowMs,
+    ),
+  );
+};
+
+const commitRelease = (messages, releasedAt) => {
+  const batch = getFirestore().batch();
+  for (const { snapshot, contentSnapshot } of messages) {
+    batch.update(
+      snapshot.ref,
+      { ...pickContent(contentSnapshot.data()), state: 'unlocked', releasedAt },
+      // Fails the batch if the message was deleted, or released by an overlapping run.
+      { lastUpdateTime: snapshot.updateTime },
+    );
+  }
+  return batch.commit();
+};
+
+const releaseBatch = async (clock, messages, attemptNumber = 1) => {
+  const releasedAt = Timestamp.fromMillis(clock.now());
+  try {
+    await commitRelease(messages, releasedAt);
+    return messages.map(message => ({ ...message, releasedAt }));
+  } catch (error) {
+    if (attemptNumber === MAX_ATTEMPT_COUNT) {
+      throw error;
+    }
+    const dueMessages = await reloadDueMessages(messages, clock.now());
+    return dueMessages.length === 0 ? [] : releaseBatch(clock, dueMessages, attemptNumber + 1);
+  }
+};
+
+/**
+ * Publishes the content of due `messages`, and returns those that this call released. The
+ * messages of a failed batch stay locked for the next pass.
+ */
+export const releaseMessages = async (clock, messages) => {
+  const releasedBatches = await Promise.all(
+    splitIntoChunks(messages, BATCH_SIZE).map(batch =>
+      releaseBatch(clock, batch).catch(error => {
+        logFailure('releaseBatch', error, { messageIds: batch.map(message => message.id) });
+        return [];
+      }),
+    ),
+  );
+  return releasedBatches.flat();
+};

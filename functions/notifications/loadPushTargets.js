@@ -1,0 +1,32 @@
+import { getDocuments } from '../firestore/queries.js';
+import { getUserRef } from '../firestore/references.js';
+
+const MAX_DEVICE_COUNT = 10;
+
+const loadDevices = async userId => {
+  const { docs } = await getUserRef(userId)
+    .collection('devices')
+    .orderBy('lastSeenAt', 'desc')
+    .limit(MAX_DEVICE_COUNT)
+    .get();
+  return docs.filter(device => device.get('pushToken'));
+};
+
+/**
+ * Returns one `{ ...recipient, locale, device }` for each recently seen device of each of
+ * `recipients` (objects with a `userId`) who has not turned notifications off.
+ */
+export const loadPushTargets = async recipients => {
+  const [preferences, deviceLists] = await Promise.all([
+    getDocuments(
+      recipients.map(({ userId }) => getUserRef(userId).collection('settings').doc('preferences')),
+    ),
+    Promise.all(recipients.map(({ userId }) => loadDevices(userId))),
+  ]);
+  return recipients.flatMap((recipient, index) => {
+    const { locale, areNotificationsEnabled = true } = preferences[index].data() ?? {};
+    return areNotificationsEnabled
+      ? deviceLists[index].map(device => ({ ...recipient, locale, device }))
+      : [];
+  });
+};
