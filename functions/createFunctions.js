@@ -1,4 +1,4 @@
-import { createAccountFunctions } from './createAccountFunctions.js';
+import { createSocialFunctions } from './createSocialFunctions.js';
 import { createMediaFunctions } from './media/createMediaFunctions.js';
 import { createMessageFunctions } from './messages/createMessageFunctions.js';
 
@@ -13,7 +13,7 @@ import { createMessageFunctions } from './messages/createMessageFunctions.js';
  * @param {object} services.clock `now()` in ms, `sleep(durationMs)`
  */
 export const createFunctions = services => ({
-  ...createAccountFunctions(services),
+  ...createSocialFunctions(services),
   ...createMessageFunctions(services),
   ...createMediaFunctions(services),
 });
