@@ -1,0 +1,17 @@
+import { initializeApp } from 'firebase/app';
+import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
+import { getFirestore } from 'firebase/firestore';
+import { getFunctions } from 'firebase/functions';
+
+import { storage } from './storage';
+
+export const createFirebase = options => {
+  const app = initializeApp(options);
+
+  return {
+    // getAuth() keeps the session in memory only, which would lose a guest on restart.
+    auth: initializeAuth(app, { persistence: getReactNativePersistence(storage) }),
+    firestore: getFirestore(app),
+    functions: getFunctions(app),
+  };
+};

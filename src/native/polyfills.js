@@ -1,0 +1,3 @@
+// Hermes has neither crypto.getRandomValues (uuid, Firestore) nor Intl.PluralRules (i18next).
+import 'react-native-get-random-values';
+import 'intl-pluralrules';
