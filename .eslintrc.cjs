@@ -42,6 +42,7 @@ module.exports = {
   extends: ['eslint:recommended', '@react-native'],
   env: { es2022: true },
   parserOptions: { ecmaVersion: 'latest' },
+  globals: { performance: 'readonly' },
   ignorePatterns: ['/android/', '/ios/', '/screenshots/', '/test-results/'],
   rules: {
     curly: ['error', 'all'],

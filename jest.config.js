@@ -30,6 +30,8 @@ export default {
       displayName: 'server',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/test/{adapters,functions,rules,shared}/**/*.test.js'],
+      transform: { '\\.m?js$': 'babel-jest' },
+      transformIgnorePatterns: ['node_modules/(?!emoji-regex/)'],
     },
   ],
 };
