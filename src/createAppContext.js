@@ -1,0 +1,21 @@
+import { createFunctionCaller } from './firebase/createFunctionCaller';
+import { createStore } from './redux/createStore';
+import { createI18n } from './text/createI18n';
+import { getDeviceLanguage } from './text/languages';
+import { createServerClock } from './time/createServerClock';
+import { createTicker } from './time/createTicker';
+
+/** Builds the long-lived objects of one app instance. Thunks receive them as `extra`. */
+export const createAppContext = (services, overrides) => {
+  const serverClock = createServerClock();
+  const dependencies = {
+    services,
+    firebase: services.firebase,
+    serverClock,
+    ticker: createTicker(serverClock),
+    callFunction: createFunctionCaller(services.firebase, serverClock),
+    i18n: createI18n(getDeviceLanguage(services.device)),
+    ...overrides,
+  };
+  return { ...dependencies, store: createStore(dependencies) };
+};

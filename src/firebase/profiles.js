@@ -1,0 +1,18 @@
+import { doc } from 'firebase/firestore';
+
+import { subscribeToDocument } from './subscriptions';
+
+const toProfile = (id, user) => {
+  if (!user || user.deletedAt) {
+    return { id, isDeleted: true };
+  }
+  const { username, displayName, emoji, isGuest } = user;
+  return { id, username, displayName, emoji, isGuest };
+};
+
+/** A user without a profile document is reported as `{ id, isDeleted: true }`. */
+export const subscribeToProfile = ({ firestore }, userId, { onData, onError }) =>
+  subscribeToDocument(doc(firestore, 'users', userId), {
+    onData: user => onData(toProfile(userId, user)),
+    onError,
+  });

@@ -1,0 +1,9 @@
+import { createSyncedSlice } from '../sync/createSyncedSlice';
+
+export const blocksSlice = createSyncedSlice('blocks');
+
+export const selectBlocksCollection = state => state.blocks;
+
+export const selectBlocksByUserId = state => state.blocks.byId;
+
+export const selectIsUserBlocked = (state, userId) => userId in selectBlocksByUserId(state);

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const messagesSlice = createSlice({ name: 'messages', initialState: {}, reducers: {} });

@@ -1,0 +1,46 @@
+import { subscribeToProfile } from '../../firebase/profiles';
+import { MINUTE_MS } from '../../time/durations';
+import { ownProfileFailed, selectUserId } from '../session/sessionSlice';
+import { profilesReceived, selectProfileById } from './profilesSlice';
+
+const PROFILE_FRESHNESS_MS = MINUTE_MS;
+
+export const storeProfiles =
+  profiles =>
+  (dispatch, _getState, { serverClock }) =>
+    dispatch(
+      profilesReceived(profiles.map(profile => ({ ...profile, fetchedAt: serverClock.getNow() }))),
+    );
+
+export const watchOwnProfile =
+  () =>
+  (dispatch, getState, { firebase }) =>
+    subscribeToProfile(firebase, selectUserId(getState()), {
+      onData: profile => dispatch(storeProfiles([profile])),
+      onError: ({ reason }) => dispatch(ownProfileFailed({ reason })),
+    });
+
+/**
+ * Fetches a profile unless the stored one is fresh, as soon as the server is reachable.
+ * Returns a function that cancels the fetch.
+ */
+export const loadProfile =
+  userId =>
+  (dispatch, getState, { firebase, serverClock }) => {
+    const isFresh = () =>
+      serverClock.getNow() - selectProfileById(getState(), userId)?.fetchedAt <
+      PROFILE_FRESHNESS_MS;
+
+    if (isFresh() || userId === selectUserId(getState())) {
+      return () => {};
+    }
+    const unsubscribe = subscribeToProfile(firebase, userId, {
+      onData: profile => {
+        unsubscribe();
+        if (!isFresh()) {
+          dispatch(storeProfiles([profile]));
+        }
+      },
+    });
+    return unsubscribe;
+  };

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const reactionsSlice = createSlice({ name: 'reactions', initialState: {}, reducers: {} });

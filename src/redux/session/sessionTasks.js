@@ -1,0 +1,24 @@
+import { persistDrafts } from '../drafts/persistDrafts';
+import { persistMessages } from '../messages/persistMessages';
+import { runNotifications } from '../notifications/runNotifications';
+import { runOutbox } from '../outbox/runOutbox';
+import { syncPreferences } from '../preferences/syncPreferences';
+import { watchOwnProfile } from '../profiles/profileThunks';
+import { markReceiptsDelivered } from '../receipts/markReceiptsDelivered';
+import { syncUserCollections } from '../sync/syncUserCollections';
+import { persistUserCache } from '../sync/userCache';
+import { watchAccount } from './watchAccount';
+
+/** Each runs from the moment that a user's cache is loaded until that user signs out. */
+export const SESSION_TASKS = [
+  persistUserCache,
+  watchOwnProfile,
+  watchAccount,
+  syncUserCollections,
+  syncPreferences,
+  persistMessages,
+  persistDrafts,
+  runOutbox,
+  markReceiptsDelivered,
+  runNotifications,
+];
