@@ -1,0 +1,3 @@
+const Composer = () => null;
+
+export default Composer;

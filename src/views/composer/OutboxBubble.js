@@ -1,0 +1,3 @@
+const OutboxBubble = () => null;
+
+export default OutboxBubble;

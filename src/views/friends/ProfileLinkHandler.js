@@ -1,0 +1,3 @@
+const ProfileLinkHandler = () => null;
+
+export default ProfileLinkHandler;

@@ -1,0 +1,3 @@
+const ProfileSheet = () => null;
+
+export default ProfileSheet;

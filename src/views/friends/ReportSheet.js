@@ -1,0 +1,3 @@
+const ReportSheet = () => null;
+
+export default ReportSheet;

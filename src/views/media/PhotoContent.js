@@ -1,0 +1,3 @@
+const PhotoContent = () => null;
+
+export default PhotoContent;

@@ -1,0 +1,3 @@
+const VoiceContent = () => null;
+
+export default VoiceContent;

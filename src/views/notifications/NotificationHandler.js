@@ -1,0 +1,3 @@
+const NotificationHandler = () => null;
+
+export default NotificationHandler;
