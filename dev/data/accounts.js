@@ -1,4 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { getAuth } from 'firebase-admin/auth';
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 
 const createRandomHex = byteCount => randomBytes(byteCount).toString('hex');
@@ -28,6 +29,21 @@ export const arrangeProfile = async ({
     .set(firestore.doc(`usernames/${username}`), { userId: uid })
     .commit();
   return { uid, username, displayName, emoji };
+};
+
+/** Writes a profile and an Auth account with a verified address. The result has both credentials. */
+export const arrangeAccount = async ({
+  username = createUsername(),
+  email = `${username}@example.com`,
+  password = createRandomHex(8),
+  ...profile
+} = {}) => {
+  const { uid } = await getAuth().createUser({ email, password, emailVerified: true });
+  return {
+    ...(await arrangeProfile({ ...profile, uid, username, isGuest: false })),
+    email,
+    password,
+  };
 };
 
 /** Registers a device, and returns its push token. */

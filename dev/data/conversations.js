@@ -1,24 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
+import { buildConversation } from '../../functions/firestore/buildConversation.js';
+import { getConversationRef } from '../../functions/firestore/references.js';
 import { getPairId } from '../../functions/shared/ids.js';
 
 // Members see only messages sent after they joined, and arranged messages may be in the past.
 const CONVERSATION_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 
 const writeConversation = async (conversationId, { members, ...fields }) => {
-  const createdAtMs = Date.now() - CONVERSATION_AGE_MS;
+  const createdAt = Timestamp.fromMillis(Date.now() - CONVERSATION_AGE_MS);
   const memberIds = members.map(member => member.uid);
-  await getFirestore()
-    .doc(`conversations/${conversationId}`)
-    .set({
-      ...fields,
-      memberIds,
-      joinedAtByUserId: Object.fromEntries(memberIds.map(uid => [uid, createdAtMs])),
-      isReadOnly: false,
-      createdAt: Timestamp.fromMillis(createdAtMs),
-      lastMessageAt: Timestamp.fromMillis(createdAtMs),
-      lastMessage: null,
-    });
+  await getConversationRef(conversationId).set(
+    buildConversation({ ...fields, memberIds, createdAt }),
+  );
   return conversationId;
 };
 
@@ -42,8 +36,6 @@ export const arrangeFriendship = async (requester, addressee) => {
   await writeFriendship(requester, addressee, 'accepted');
   return writeConversation(getPairId(requester.uid, addressee.uid), {
     type: 'direct',
-    name: null,
-    adminId: null,
     members: [requester, addressee],
   });
 };

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { PNG } from 'pngjs';
+import { createMediaKey } from '../../functions/media/mediaKeys.js';
 import { drawLandscape, LANDSCAPE_SIZE } from '../media/drawLandscape.js';
 import { VOICE_NOTE } from '../media/voiceNote.js';
 
@@ -11,8 +11,8 @@ export const createPngBytes = (sceneIndex = 0) =>
 export const readVoiceNoteBytes = () => readFileSync('dev/media/voiceNote.m4a');
 
 /** Stores a sample image or voice note, and returns the content fields of its message. */
-export const arrangeMediaContent = async (objectStore, { kind, sceneIndex }) => {
-  const mediaKey = `media/${randomUUID()}`;
+export const arrangeMediaContent = async (objectStore, { senderId, kind, sceneIndex }) => {
+  const mediaKey = createMediaKey(senderId);
   if (kind === 'image') {
     await objectStore.put(mediaKey, createPngBytes(sceneIndex), 'image/png');
     return { mediaKey, ...LANDSCAPE_SIZE };

@@ -1,17 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
+import { getContentRef, getConversationRef } from '../../functions/firestore/references.js';
+import { buildLastMessageFields } from '../../functions/messages/lastMessage.js';
 import { getReactionId, getReceiptId } from '../../functions/shared/ids.js';
 import { normalizeEmoji } from '../../functions/shared/normalize.js';
 import { arrangeMediaContent } from './media.js';
 
 const DEFAULT_LOCK_DURATION_MS = 60 * 60 * 1000;
 
-const getConversationRef = conversationId => getFirestore().doc(`conversations/${conversationId}`);
-
 /**
  * Writes a message as `sendMessage` does, without its checks, and returns the message id. A
  * message whose `unlockAt` (ms) has passed is written as released. `isOpened` sets the receipts'
- * `deliveredAt` and `seenAt`, and `revealedAt` too if it is released. The new-message trigger runs.
+ * `deliveredAt` and `seenAt`, and `revealedAt` too if it is released. A locked message is pushed.
  */
 export const arrangeMessage = async (
   objectStore,
@@ -33,7 +33,7 @@ export const arrangeMessage = async (
   const unlockAt = Timestamp.fromMillis(unlockAtMs);
   const summary = { senderId: sender.uid, kind, createdAt, unlockAt };
   const content =
-    kind === 'text' ? { text } : await arrangeMediaContent(objectStore, { kind, sceneIndex });
+    kind === 'text' ? { text } : await arrangeMediaContent(objectStore, { ...summary, sceneIndex });
 
   const conversationRef = getConversationRef(conversationId);
   const messageRef = conversationRef.collection('messages').doc(messageId);
@@ -44,11 +44,11 @@ export const arrangeMessage = async (
     ...summary,
     replyToId,
     ...(isReleased
-      ? { ...content, state: 'unlocked', unlockNotifiedAt: unlockAt }
+      ? { ...content, state: 'unlocked', releasedAt: unlockAt, unlockNotifiedAt: unlockAt }
       : { state: 'locked', unlockNotifiedAt: null }),
   });
   if (!isReleased) {
-    batch.create(messageRef.collection('content').doc('body'), content);
+    batch.create(getContentRef(messageRef), content);
   }
   for (const userId of conversation.memberIds) {
     batch.create(conversationRef.collection('receipts').doc(getReceiptId(messageId, userId)), {
@@ -65,10 +65,7 @@ export const arrangeMessage = async (
     });
   }
   if (createdAtMs >= conversation.lastMessageAt.toMillis()) {
-    batch.update(conversationRef, {
-      lastMessageAt: createdAt,
-      lastMessage: { ...summary, id: messageId, isDeleted: false },
-    });
+    batch.update(conversationRef, buildLastMessageFields(messageId, summary));
   }
   await batch.commit();
   return messageId;

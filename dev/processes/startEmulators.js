@@ -4,7 +4,7 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { getPorts, HOST, PROJECT_ID } from '../ports.js';
 import { getCliEnvironment } from './environment.js';
-import { resolveFromRoot, ROOT_DIRECTORY } from './paths.js';
+import { getStateDirectory, resolveFromRoot, ROOT_DIRECTORY } from './paths.js';
 import { shutDownWithError, trackProcess } from './shutdown.js';
 
 const START_TIMEOUT_MS = 180000;
@@ -41,7 +41,7 @@ const writeConfiguration = (stateDirectory, ports) => {
 /** Starts the Auth, Firestore and Functions emulators, and resolves to the path of their log. */
 export const startEmulators = portOffset => {
   const ports = getPorts(portOffset);
-  const stateDirectory = resolveFromRoot('.cache', `emulators-${portOffset}`);
+  const stateDirectory = getStateDirectory(portOffset);
   fs.rmSync(stateDirectory, { recursive: true, force: true });
   fs.mkdirSync(stateDirectory, { recursive: true });
   writeConfiguration(stateDirectory, ports);

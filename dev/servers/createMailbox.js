@@ -9,7 +9,7 @@ export const createMailbox = failures => {
   const recordMail = async (stream, { envelope }) => {
     const { subject, text } = await PostalMime.parse(await buffer(stream));
     for (const { address } of envelope.rcptTo) {
-      mails.push({ to: address, subject, text, sentAt: Date.now() });
+      mails.push({ to: address, subject, text, sequence: mails.length, sentAt: Date.now() });
     }
   };
 

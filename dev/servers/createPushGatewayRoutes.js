@@ -12,7 +12,7 @@ export const createPushGatewayRoutes = failures => {
     pushes.slice(cursor).filter(push => !token || push.token === token);
 
   const recordPush = push => {
-    pushes.push({ ...push, sentAt: Date.now() });
+    pushes.push({ ...push, sequence: pushes.length, sentAt: Date.now() });
     emitter.emit(push.token);
     return { status: 204 };
   };

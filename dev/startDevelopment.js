@@ -1,0 +1,53 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
+import { createServer } from 'vite';
+import { arrangeUnlockAt } from './data/messages.js';
+import { getLoopbackUrl, getPortOffset, getPorts } from './ports.js';
+import { resolveFromRoot } from './processes/paths.js';
+import { runCommand } from './processes/shutdown.js';
+import { startBackend } from './processes/startBackend.js';
+import { reloadFunctionsOnChange } from './processes/startEmulators.js';
+import { startScheduledJobs } from './processes/startScheduledJobs.js';
+import { seedDatabase } from './seed/seedDatabase.js';
+import { createFakeObjectStore } from './servers/createFakeObjectStore.js';
+
+// Leaves time to watch the countdowns reach zero.
+const DUE_DELAY_MS = 3000;
+
+const makeLockedMessagesDue = async () => {
+  const unlockAt = Date.now() + DUE_DELAY_MS;
+  const messages = await getFirestore()
+    .collectionGroup('messages')
+    .where('state', '==', 'locked')
+    .get();
+  await Promise.all(
+    messages.docs.map(({ id, ref }) =>
+      arrangeUnlockAt({ conversationId: ref.parent.parent.id, messageId: id, unlockAt }),
+    ),
+  );
+  return { json: { messageCount: messages.size } };
+};
+
+runCommand(async () => {
+  const portOffset = getPortOffset();
+  const ports = getPorts(portOffset);
+  const seed = { accounts: [] };
+
+  console.log('Starting the emulators…');
+  const { logPath } = await startBackend(portOffset, {
+    'GET /seed': () => ({ json: seed }),
+    'POST /unlock': makeLockedMessagesDue,
+  });
+  reloadFunctionsOnChange();
+  startScheduledJobs(portOffset);
+
+  const previewServer = await createServer({
+    configFile: resolveFromRoot('dev', 'preview', 'vite.config.js'),
+  });
+  initializeApp();
+  seed.accounts = await seedDatabase(createFakeObjectStore(getLoopbackUrl(ports.fakes)));
+  await previewServer.listen();
+
+  console.log(`Function logs are in ${logPath}. Ctrl-C stops everything.`);
+  console.log(`\nTillthen is running at ${getLoopbackUrl(ports.preview)}\n`);
+});
