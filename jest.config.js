@@ -12,19 +12,27 @@ const ESM_PACKAGES = [
   'linkifyjs',
 ];
 
+const appProject = {
+  displayName: 'app',
+  preset: '@react-native/jest-preset',
+  testMatch: ['<rootDir>/test/{app,native,release}/**/*.test.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/app/support/setUpJest.js'],
+  transform: {
+    '\\.m?js$': 'babel-jest',
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+};
+
 export default {
   testTimeout: 60000,
   projects: [
+    appProject,
     {
-      displayName: 'app',
-      preset: '@react-native/jest-preset',
-      testMatch: ['<rootDir>/test/{app,native,release}/**/*.test.js'],
-      setupFilesAfterEnv: ['<rootDir>/test/app/support/setUpJest.js'],
-      transform: {
-        '\\.m?js$': 'babel-jest',
-        '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
-      },
-      transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+      ...appProject,
+      displayName: 'android',
+      haste: { defaultPlatform: 'android', platforms: ['android', 'ios', 'native'] },
+      testMatch: ['<rootDir>/test/release/**/*.test.js'],
     },
     {
       displayName: 'server',
