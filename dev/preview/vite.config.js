@@ -52,6 +52,11 @@ export default defineConfig(({ command }) => {
       rolldownOptions: {
         input: ['index.html', 'phone.html'].map(page => resolveFromRoot('dev', 'preview', page)),
         moduleTypes,
+        onwarn: (warning, printWarning) => {
+          if (!warning.id?.includes('node_modules')) {
+            printWarning(warning);
+          }
+        },
       },
     },
   };
