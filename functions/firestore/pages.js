@@ -1,26 +1,35 @@
+import { getFirestore } from 'firebase-admin/firestore';
+
 export const PAGE_SIZE = 100;
 
 /** Awaits `handlePage(snapshots)` for each page of `query`. It may update or delete the page. */
-export const forEachPage = async (query, handlePage) => {
-  let page = await query.limit(PAGE_SIZE).get();
+export const forEachPage = async (query, handlePage, pageSize = PAGE_SIZE) => {
+  let page = await query.limit(pageSize).get();
   while (!page.empty) {
     await handlePage(page.docs);
-    if (page.size < PAGE_SIZE) {
+    if (page.size < pageSize) {
       return;
     }
-    page = await query.startAfter(page.docs.at(-1)).limit(PAGE_SIZE).get();
+    page = await query.startAfter(page.docs.at(-1)).limit(pageSize).get();
   }
 };
 
-/** Commits one batch per page of `query`, filled by `addWrite(batch, documentRef)`. */
-const writeMatches = (query, addWrite) =>
-  forEachPage(query, snapshots => {
-    const batch = query.firestore.batch();
-    snapshots.forEach(snapshot => addWrite(batch, snapshot.ref));
-    return batch.commit();
-  });
+/** Commits one batch, filled by `addWrite(batch, documentRef)` for each of `snapshots`. */
+const writeDocuments = async (snapshots, addWrite) => {
+  if (snapshots.length === 0) {
+    return;
+  }
+  const batch = getFirestore().batch();
+  snapshots.forEach(snapshot => addWrite(batch, snapshot.ref));
+  await batch.commit();
+};
 
-export const deleteMatches = query => writeMatches(query, (batch, ref) => batch.delete(ref));
+export const deleteDocuments = snapshots =>
+  writeDocuments(snapshots, (batch, ref) => batch.delete(ref));
+
+export const deleteMatches = query => forEachPage(query, deleteDocuments);
 
 export const updateMatches = (query, fields) =>
-  writeMatches(query, (batch, ref) => batch.update(ref, fields));
+  forEachPage(query, snapshots =>
+    writeDocuments(snapshots, (batch, ref) => batch.update(ref, fields)),
+  );

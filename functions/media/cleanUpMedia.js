@@ -1,6 +1,6 @@
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 
-import { deleteQueryResults } from '../firestore/queries.js';
+import { deleteMatches } from '../firestore/pages.js';
 import { UPLOADS_PREFIX } from './mediaKeys.js';
 import { removeObjectsByPrefix, retryMediaRemovals } from './removeMedia.js';
 
@@ -18,7 +18,7 @@ export const cleanUpMedia = async ({ objectStore, clock }) => {
     UPLOADS_PREFIX,
     upload => upload.modifiedAt < nowMs - UPLOAD_LIFETIME_MS,
   );
-  await deleteQueryResults(
+  await deleteMatches(
     getFirestore()
       .collection('uploadClaims')
       .where('createdAt', '<', Timestamp.fromMillis(nowMs - CLAIM_LIFETIME_MS)),

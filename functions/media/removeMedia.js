@@ -1,9 +1,7 @@
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { logFailure } from '../callables/logFailure.js';
-import { deleteDocuments, forEachPage } from '../firestore/queries.js';
-
-const PAGE_SIZE = 400;
+import { deleteDocuments, forEachPage, PAGE_SIZE } from '../firestore/pages.js';
 
 // Each document names an object that is still to be removed, so an outage only delays removal.
 const getRemovalQueue = () => getFirestore().collection('mediaRemovals');
@@ -29,7 +27,7 @@ export const completeMediaRemovals = async (objectStore, removals) => {
 };
 
 export const retryMediaRemovals = objectStore =>
-  forEachPage(getRemovalQueue(), PAGE_SIZE, snapshots =>
+  forEachPage(getRemovalQueue(), snapshots =>
     completeMediaRemovals(
       objectStore,
       snapshots.map(snapshot => ({ ref: snapshot.ref, key: snapshot.get('key') })),

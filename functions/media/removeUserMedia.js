@@ -1,6 +1,6 @@
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { deleteQueryResults } from '../firestore/queries.js';
+import { deleteMatches } from '../firestore/pages.js';
 import { getMediaPrefix, getUploadPrefix } from './mediaKeys.js';
 import { removeObjectsByPrefix } from './removeMedia.js';
 
@@ -9,6 +9,6 @@ export const removeUserMedia = async (objectStore, userId) => {
   await Promise.all([
     removeObjectsByPrefix(objectStore, getUploadPrefix(userId)),
     removeObjectsByPrefix(objectStore, getMediaPrefix(userId)),
-    deleteQueryResults(getFirestore().collection('uploadClaims').where('userId', '==', userId)),
+    deleteMatches(getFirestore().collection('uploadClaims').where('userId', '==', userId)),
   ]);
 };

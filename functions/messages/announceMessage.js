@@ -1,4 +1,5 @@
-import { deleteDocuments, getDocuments } from '../firestore/queries.js';
+import { getDocuments } from '../firestore/getDocuments.js';
+import { deleteDocuments } from '../firestore/pages.js';
 import { getConversationRef, getMessageRef } from '../firestore/references.js';
 import { loadAudience } from '../notifications/loadAudience.js';
 import { notifyNewMessage } from '../notifications/notifyNewMessage.js';

@@ -1,6 +1,7 @@
 import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 
-import { deleteQueryResults, getDocuments } from '../firestore/queries.js';
+import { getDocuments } from '../firestore/getDocuments.js';
+import { deleteMatches } from '../firestore/pages.js';
 import { getContentRef, getConversationRef } from '../firestore/references.js';
 import { completeMediaRemovals, queueMediaRemoval } from '../media/removeMedia.js';
 import { groupBy } from '../utilities/groupBy.js';
@@ -44,18 +45,18 @@ const eraseReferences = async (conversationId, messageIds) => {
     ),
   );
   await Promise.all([
-    ...queries.map(deleteQueryResults),
+    ...queries.map(deleteMatches),
     conversationRef.get().then(snapshot => markLastMessageDeleted(snapshot, messageIds)),
   ]);
 };
 
 /**
  * Turns up to 100 messages, of any conversations, into "deleted" markers, and removes their
- * content, media, receipts and reactions. Calling it again completes an interrupted call.
+ * content, media, receipts and reactions. The marker is written last, so after an
+ * interruption only the messages that are not marked need another call.
  */
 export const eraseMessages = async (objectStore, messageSnapshots) => {
   const messageRefs = messageSnapshots.map(snapshot => snapshot.ref);
-  await eraseContent(objectStore, messageRefs);
   const refsByConversationId = groupBy(messageRefs, ref => ref.parent.parent.id);
   await Promise.all(
     [...refsByConversationId].map(([conversationId, refs]) =>
@@ -65,4 +66,5 @@ export const eraseMessages = async (objectStore, messageSnapshots) => {
       ),
     ),
   );
+  await eraseContent(objectStore, messageRefs);
 };

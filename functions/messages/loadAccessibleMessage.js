@@ -1,5 +1,5 @@
 import { createRefusal } from '../callables/createRefusal.js';
-import { getDocuments } from '../firestore/queries.js';
+import { getDocuments } from '../firestore/getDocuments.js';
 import { getContentRef, getConversationRef, getMessageRef } from '../firestore/references.js';
 import { ERROR_REASONS } from '../shared/errorReasons.js';
 import { canSeeMessage, requireMembership } from './messageAccess.js';

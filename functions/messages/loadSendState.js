@@ -1,6 +1,6 @@
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { getDocuments } from '../firestore/queries.js';
+import { getDocuments } from '../firestore/getDocuments.js';
 import { getConversationRef, getMessageRef } from '../firestore/references.js';
 import { getUploadClaimRef } from '../media/mediaKeys.js';
 

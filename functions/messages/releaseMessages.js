@@ -1,7 +1,7 @@
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 
 import { logFailure } from '../callables/logFailure.js';
-import { getDocuments } from '../firestore/queries.js';
+import { getDocuments } from '../firestore/getDocuments.js';
 import { getContentRef } from '../firestore/references.js';
 import { splitIntoChunks } from '../utilities/splitIntoChunks.js';
 import { pickContent } from './messageContent.js';

@@ -2,7 +2,7 @@ import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
 import { logFailure } from '../callables/logFailure.js';
-import { forEachPage } from '../firestore/queries.js';
+import { forEachPage } from '../firestore/pages.js';
 import { sleepUntil } from '../utilities/sleepUntil.js';
 import { completeReleases } from './completeReleases.js';
 import { loadPendingMessages, releaseMessages } from './releaseMessages.js';
@@ -48,8 +48,8 @@ const releaseDueMessages = (services, untilMs) =>
       .where('state', '==', 'locked')
       .where('unlockAt', '<=', Timestamp.fromMillis(untilMs))
       .orderBy('unlockAt'),
-    PAGE_SIZE,
     async snapshots => releaseOnTime(services, await loadPendingMessages(snapshots)),
+    PAGE_SIZE,
   );
 
 const resumeInterruptedReleases = services =>
@@ -60,8 +60,8 @@ const resumeInterruptedReleases = services =>
       .where('unlockNotifiedAt', '==', null)
       .where('releasedAt', '<=', Timestamp.fromMillis(services.clock.now() - PUSH_RETRY_DELAY_MS))
       .orderBy('releasedAt'),
-    PAGE_SIZE,
     async snapshots => completeReleases(services, await loadPendingMessages(snapshots)),
+    PAGE_SIZE,
   );
 
 /**

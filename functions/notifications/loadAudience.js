@@ -1,4 +1,4 @@
-import { getDocuments } from '../firestore/queries.js';
+import { getDocuments } from '../firestore/getDocuments.js';
 import { getBlockRef, getUserRef } from '../firestore/references.js';
 import { canSeeMessage } from '../messages/messageAccess.js';
 

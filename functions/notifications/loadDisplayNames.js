@@ -1,4 +1,4 @@
-import { getDocuments } from '../firestore/queries.js';
+import { getDocuments } from '../firestore/getDocuments.js';
 import { getUserRef } from '../firestore/references.js';
 
 /** Returns a Map from user id to display name, which is null for a deleted user. */

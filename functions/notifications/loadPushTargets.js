@@ -1,4 +1,4 @@
-import { getDocuments } from '../firestore/queries.js';
+import { getDocuments } from '../firestore/getDocuments.js';
 import { getUserRef } from '../firestore/references.js';
 
 const MAX_DEVICE_COUNT = 10;
