@@ -1,1 +1,61 @@
-export const persistDrafts = () => () => () => {};
+import { selectUserId } from '../session/sessionSlice';
+import { persistState } from '../storage/persistState';
+import { getUserStorage } from '../storage/scopedStorage';
+import { draftsLoaded, selectDraft, selectDrafts } from './draftsSlice';
+
+const KEY_PREFIX = 'drafts/';
+
+const readDrafts = async (services, userId) => {
+  const storage = getUserStorage(services, userId);
+  const draftByName = await storage.readMany(await storage.listNames(KEY_PREFIX));
+  const drafts = {};
+  for (const [name, draft] of Object.entries(draftByName)) {
+    if (draft) {
+      const hasFile = draft.attachment && (await services.files.exists(draft.attachment.path));
+      drafts[name.slice(KEY_PREFIX.length)] = hasFile ? draft : { ...draft, attachment: null };
+    }
+  }
+  return drafts;
+};
+
+export const saveDraft =
+  conversationId =>
+  async (_dispatch, getState, { services }) => {
+    const draft = selectDraft(getState(), conversationId);
+    if (draft) {
+      const storage = getUserStorage(services, selectUserId(getState()));
+      await storage.write(KEY_PREFIX + conversationId, draft);
+    }
+  };
+
+/** Stores every draft at once, as needed before the app restarts itself. */
+export const flushDrafts = () => (dispatch, getState) =>
+  Promise.all(Object.keys(selectDrafts(getState())).map(id => dispatch(saveDraft(id))));
+
+/** Loads the stored drafts, and stores each change under its conversation's own key. */
+export const persistDrafts =
+  () =>
+  (dispatch, getState, { services }) => {
+    let isStopped = false;
+    let savedDrafts = {};
+
+    const saveChangedDrafts = drafts => {
+      Object.keys(drafts)
+        .filter(conversationId => drafts[conversationId] !== savedDrafts[conversationId])
+        .forEach(conversationId => dispatch(saveDraft(conversationId)));
+      savedDrafts = drafts;
+    };
+
+    readDrafts(services, selectUserId(getState())).then(storedDrafts => {
+      if (!isStopped) {
+        savedDrafts = storedDrafts;
+        dispatch(draftsLoaded(storedDrafts));
+      }
+    });
+    const stopSaving = dispatch(persistState(selectDrafts, saveChangedDrafts));
+
+    return () => {
+      isStopped = true;
+      stopSaving();
+    };
+  };
