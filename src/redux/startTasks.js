@@ -2,15 +2,16 @@ export const combineStopFunctions = stopFunctions => () => stopFunctions.forEach
 
 /**
  * Starts `tasks` once `promise` has resolved, and returns a function that stops or cancels them.
- * A task is a thunk creator whose thunk returns its own stop function.
+ * A task is a thunk creator whose thunk returns its own stop function; it receives the promise's
+ * value.
  */
 export const startTasksAfter = (promise, tasks) => dispatch => {
   let isCancelled = false;
   let stopFunctions = [];
 
-  promise.then(() => {
+  promise.then(value => {
     if (!isCancelled) {
-      stopFunctions = tasks.map(task => dispatch(task()));
+      stopFunctions = tasks.map(task => dispatch(task(value)));
     }
   });
 

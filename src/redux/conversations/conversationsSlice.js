@@ -6,6 +6,8 @@ export const selectConversationsCollection = state => state.conversations;
 
 export const selectConversations = state => state.conversations.list;
 
+export const selectConversationsById = state => state.conversations.byId;
+
 export const selectConversationById = (state, conversationId) =>
   state.conversations.byId[conversationId];
 

@@ -2,6 +2,22 @@ import { createSlice } from '@reduxjs/toolkit';
 
 export const notificationsSlice = createSlice({
   name: 'notifications',
-  initialState: {},
-  reducers: {},
+  initialState: { permissionStatus: null, exactAlarmStatus: null, banner: null },
+  reducers: {
+    permissionsChecked: (state, { payload: statuses }) => {
+      Object.assign(state, statuses);
+    },
+    bannerRequested: (state, { payload: notification }) => {
+      state.banner = notification;
+    },
+  },
+  selectors: {
+    selectPermissionStatus: state => state.permissionStatus,
+    selectExactAlarmStatus: state => state.exactAlarmStatus,
+    selectBanner: state => state.banner,
+  },
 });
+
+export const { permissionsChecked, bannerRequested } = notificationsSlice.actions;
+export const { selectPermissionStatus, selectExactAlarmStatus, selectBanner } =
+  notificationsSlice.selectors;

@@ -1,1 +1,16 @@
-export const runNotifications = () => () => () => {};
+import { combineStopFunctions, startTasksAfter } from '../startTasks';
+import { loadAnnouncedKeys, watchEvents, watchPushes } from './announcements';
+import { watchDeviceRegistration } from './deviceRegistration';
+import { loadSenderProfiles } from './loadSenderProfiles';
+import { watchNotificationPermission } from './notificationPermission';
+import { watchUnlockAlerts } from './unlockAlerts';
+
+export const runNotifications = () => dispatch =>
+  combineStopFunctions([
+    dispatch(watchDeviceRegistration()),
+    dispatch(watchNotificationPermission()),
+    dispatch(loadSenderProfiles()),
+    dispatch(watchUnlockAlerts()),
+    dispatch(watchPushes()),
+    dispatch(startTasksAfter(dispatch(loadAnnouncedKeys()), [watchEvents])),
+  ]);
