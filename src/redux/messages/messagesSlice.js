@@ -1,3 +1,131 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-export const messagesSlice = createSlice({ name: 'messages', initialState: {}, reducers: {} });
+import { toMessage } from '../../firebase/messages';
+
+/**
+ * What is known of one conversation. `byId` also holds single messages, such as quoted ones.
+ * The timeline is the part without gaps, from `oldestMessage` on.
+ */
+const createHistory = () => ({
+  byId: {},
+  unavailableById: {},
+  deliveryStatusById: {},
+  oldestMessage: null,
+  hasOlderMessages: true,
+  isLoaded: false,
+  isLive: false,
+  pageRequest: null,
+  error: null,
+});
+
+const EMPTY_HISTORY = createHistory();
+
+const getHistory = (state, conversationId) => {
+  state[conversationId] ??= createHistory();
+  return state[conversationId];
+};
+
+const getCursor = ({ id, createdAt }) => ({ id, createdAt });
+
+const STATE_ORDER = ['locked', 'unlocked', 'deleted'];
+
+// `getContent` can be ahead of the listener, so a message never returns to an earlier state.
+const storeMessages = (history, messages) =>
+  messages.forEach(message => {
+    const stored = history.byId[message.id];
+    const isOutdated = STATE_ORDER.indexOf(message.state) < STATE_ORDER.indexOf(stored?.state);
+    const isUnchanged = stored?.state === message.state && stored.unlockAt === message.unlockAt;
+    if (!isOutdated && !isUnchanged) {
+      history.byId[message.id] = message;
+    }
+  });
+
+export const messagesSlice = createSlice({
+  name: 'messages',
+  initialState: {},
+  reducers: {
+    messagesReceived: (state, { payload: { conversationId, messages } }) =>
+      storeMessages(getHistory(state, conversationId), messages),
+
+    /** `message` is from the response of `sendMessage`. */
+    messageAccepted: (state, { payload: { conversationId, message } }) => {
+      getHistory(state, conversationId).byId[message.id] ??= toMessage(conversationId, message);
+    },
+
+    messageUnavailable: (state, { payload: { conversationId, messageId } }) => {
+      getHistory(state, conversationId).unavailableById[messageId] = true;
+    },
+
+    deliveryStatusReceived: (state, { payload: { conversationId, messageId, status } }) => {
+      getHistory(state, conversationId).deliveryStatusById[messageId] = status;
+    },
+
+    /** Without `startAt` (ms), this asks for one page. */
+    olderMessagesRequested: (state, { payload: { conversationId, startAt } }) => {
+      const history = getHistory(state, conversationId);
+      if (history.isLive && history.hasOlderMessages) {
+        history.pageRequest ??= { startAt };
+      }
+    },
+
+    pageReceived: (state, { payload: { conversationId, messages, hasOlderMessages } }) => {
+      const history = getHistory(state, conversationId);
+      const oldest = messages.at(-1);
+      storeMessages(history, messages);
+      if (oldest) {
+        history.oldestMessage = getCursor(oldest);
+      }
+      Object.assign(history, {
+        hasOlderMessages,
+        isLoaded: true,
+        isLive: true,
+        pageRequest: null,
+        error: null,
+      });
+    },
+
+    pageFailed: (state, { payload: { conversationId, error } }) => {
+      getHistory(state, conversationId).error = error;
+    },
+
+    timelineClosed: (state, { payload: conversationId }) => {
+      if (conversationId in state) {
+        Object.assign(state[conversationId], { isLive: false, pageRequest: null, error: null });
+      }
+    },
+
+    messageCacheLoaded: (state, { payload: entries }) =>
+      entries.forEach(({ conversationId, messages, deliveryStatusById, isLoaded }) => {
+        const history = getHistory(state, conversationId);
+        if (!history.isLoaded) {
+          storeMessages(history, messages);
+          Object.assign(history, { deliveryStatusById, isLoaded });
+          history.oldestMessage = isLoaded && messages.length > 0 ? getCursor(messages[0]) : null;
+        }
+      }),
+
+    historiesDiscarded: (state, { payload: conversationIds }) =>
+      conversationIds.forEach(conversationId => delete state[conversationId]),
+  },
+});
+
+export const {
+  deliveryStatusReceived,
+  historiesDiscarded,
+  messageAccepted,
+  messageCacheLoaded,
+  messagesReceived,
+  messageUnavailable,
+  olderMessagesRequested,
+  pageFailed,
+  pageReceived,
+  timelineClosed,
+} = messagesSlice.actions;
+
+export const selectHistories = state => state.messages;
+
+export const selectHistory = (state, conversationId) =>
+  selectHistories(state)[conversationId] ?? EMPTY_HISTORY;
+
+export const selectMessageById = (state, conversationId, messageId) =>
+  selectHistory(state, conversationId).byId[messageId];

@@ -9,3 +9,9 @@ export const selectPendingReceipts = state => state.pendingReceipts.list;
 
 export const selectPendingReceipt = (state, messageId) =>
   state.pendingReceipts.byId[getReceiptId(messageId, selectUserId(state))];
+
+export const selectAreReceiptsLoaded = state => state.pendingReceipts.isLoaded;
+
+export const selectAreReceiptsSynced = state => state.pendingReceipts.isSynced;
+
+export const selectReceiptsError = state => state.pendingReceipts.error;

@@ -1,0 +1,83 @@
+import { useEffect, useState } from 'react';
+import { Animated, Easing, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { SECOND_MS } from '../../../time/durations';
+import CountdownRing from '../../components/CountdownRing';
+import Text from '../../components/Text';
+import useHasTimePassed from '../../hooks/useHasTimePassed';
+import useReducedMotion from '../../hooks/useReducedMotion';
+import useServerTime from '../../hooks/useServerTime';
+import useTimeFormatter from '../../hooks/useTimeFormatter';
+import CoverLayout, { COVER_RING_SIZE } from './CoverLayout';
+import { getBubbleColors } from './getBubbleColors';
+
+const PULSE_LEAD_MS = 10 * SECOND_MS;
+const MIN_WIDTH_FOR_FULL_SIZE = 360;
+
+const Countdown = ({ unlockAt, color }) => {
+  const { formatCountdown } = useTimeFormatter();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_FULL_SIZE;
+  const text = useServerTime(nowMs => formatCountdown(unlockAt - nowMs));
+
+  return (
+    <Text role="timer" variant="countdown" color={color} style={isNarrow && styles.narrow}>
+      {text}
+    </Text>
+  );
+};
+
+const Pulse = ({ startAt, children }) => {
+  const [progress] = useState(() => new Animated.Value(0));
+  const isMotionReduced = useReducedMotion();
+  const isPulsing = useHasTimePassed(startAt) && !isMotionReduced;
+
+  useEffect(() => {
+    if (!isPulsing) {
+      return undefined;
+    }
+    const animation = Animated.loop(
+      Animated.timing(progress, {
+        toValue: 1,
+        duration: SECOND_MS,
+        easing: Easing.inOut(Easing.quad),
+        useNativeDriver: true,
+      }),
+    );
+    animation.start();
+    return () => animation.reset();
+  }, [isPulsing, progress]);
+
+  const scale = progress.interpolate({ inputRange: [0, 0.5, 1], outputRange: [1, 1.1, 1] });
+  return <Animated.View style={{ transform: [{ scale }] }}>{children}</Animated.View>;
+};
+
+/** The ring, countdown and unlock time of a locked `Bubble`. `caption` replaces the unlock time. */
+const LockedContent = ({ kind, createdAt, unlockAt, isOwn, title, caption }) => {
+  const { formatUnlockTime } = useTimeFormatter();
+  const { text, accent } = getBubbleColors({ isOwn, isLocked: true });
+  const captionText = useServerTime(nowMs => caption ?? formatUnlockTime(unlockAt, nowMs));
+
+  const ring = (
+    <Pulse startAt={unlockAt - PULSE_LEAD_MS}>
+      <CountdownRing
+        kind={kind}
+        createdAt={createdAt}
+        unlockAt={unlockAt}
+        size={COVER_RING_SIZE}
+        color={accent}
+      />
+    </Pulse>
+  );
+
+  return (
+    <CoverLayout isOwn={isOwn} ring={ring} title={title} caption={captionText}>
+      <Countdown unlockAt={unlockAt} color={text} />
+    </CoverLayout>
+  );
+};
+
+const styles = StyleSheet.create({
+  narrow: { fontSize: 20 },
+});
+
+export default LockedContent;
