@@ -14,6 +14,7 @@ const DEFAULT_PORTS = {
   firestoreWebSocket: 9150,
   eventarc: 9260,
   tasks: 9470,
+  inspector: 9229,
 };
 
 export const getPortOffset = () => Number(process.env.TILLTHEN_PORT_OFFSET ?? 0);

@@ -8,6 +8,7 @@ import { runCommand } from './processes/shutdown.js';
 import { startBackend } from './processes/startBackend.js';
 import { reloadFunctionsOnChange } from './processes/startEmulators.js';
 import { startScheduledJobs } from './processes/startScheduledJobs.js';
+import { getTestLogin } from './seed/accounts.js';
 import { seedDatabase } from './seed/seedDatabase.js';
 import { createFakeObjectStore } from './servers/createFakeObjectStore.js';
 
@@ -35,8 +36,11 @@ runCommand(async () => {
 
   console.log('Starting the emulators…');
   const { logPath } = await startBackend(portOffset, {
-    'GET /seed': () => ({ json: seed }),
-    'POST /unlock': makeLockedMessagesDue,
+    hasSingleWorker: true,
+    additionalRoutes: {
+      'GET /seed': () => ({ json: seed }),
+      'POST /unlock': makeLockedMessagesDue,
+    },
   });
   reloadFunctionsOnChange();
   startScheduledJobs(portOffset);
@@ -45,7 +49,8 @@ runCommand(async () => {
     configFile: resolveFromRoot('dev', 'preview', 'vite.config.js'),
   });
   initializeApp();
-  seed.accounts = await seedDatabase(createFakeObjectStore(getLoopbackUrl(ports.fakes)));
+  const objectStore = createFakeObjectStore(getLoopbackUrl(ports.fakes));
+  seed.accounts = Object.values(await seedDatabase(objectStore, getTestLogin));
   await previewServer.listen();
 
   console.log(`Function logs are in ${logPath}. Ctrl-C stops everything.`);

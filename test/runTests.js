@@ -2,17 +2,17 @@
  * npm test                 every suite, except the tests tagged @realtime
  * npm test -- <filter>…    the test files whose paths match a filter
  * npm test -- --realtime   only the tests tagged @realtime, which wait for a real lock
- * npm test -- --serve      keeps the backend running, for `npx jest` and `npx playwright test`
+ * npm test -- --serve      keeps the backend running, for `npx jest` and `npx playwright test`;
+ *                          add --single-worker unless a test needs concurrent function calls
  */
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import fs from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { resolveFromRoot } from '../dev/processes/paths.js';
 import { findChromium } from '../dev/processes/prerequisites.js';
-import { runCommand, shutDown, trackProcess } from '../dev/processes/shutdown.js';
+import { runPackageCommand } from '../dev/processes/runPackageCommand.js';
+import { runCommand, shutDown } from '../dev/processes/shutdown.js';
 import { startBackend } from '../dev/processes/startBackend.js';
 import { reloadFunctionsOnChange } from '../dev/processes/startEmulators.js';
 import { TEST_PORT_OFFSET } from './support/environment.js';
@@ -31,8 +31,7 @@ const listTestFiles = filters =>
 const runSuite = async ({ args, env, getCounts }) => {
   fs.mkdirSync(path.dirname(REPORT_PATH), { recursive: true });
   fs.rmSync(REPORT_PATH, { force: true });
-  const runner = spawn('npx', args, { stdio: 'inherit', env: { ...process.env, ...env } });
-  const [exitCode] = await once(trackProcess(runner), 'exit');
+  const exitCode = await runPackageCommand(args, env);
 
   const { passedCount = 0, failedCount = 0 } = fs.existsSync(REPORT_PATH)
     ? getCounts(JSON.parse(fs.readFileSync(REPORT_PATH, 'utf8')))
@@ -75,7 +74,9 @@ const runTests = async (filters, isRealtime) => {
   }
   if (files.some(file => BACKEND_FILE_PATTERN.test(file))) {
     console.log('Starting the emulators…');
-    await startBackend(TEST_PORT_OFFSET);
+    // Functions tests race concurrent calls, which a single worker would serialize.
+    const hasSingleWorker = !jestFiles.some(file => file.startsWith('test/functions/'));
+    await startBackend(TEST_PORT_OFFSET, { hasSingleWorker });
   }
 
   const results = [];
@@ -91,16 +92,22 @@ const runTests = async (filters, isRealtime) => {
   await shutDown(sumCounts('failedCount') === 0 ? 0 : 1);
 };
 
-const serveBackend = async () => {
-  const { logPath } = await startBackend(TEST_PORT_OFFSET);
+const serveBackend = async hasSingleWorker => {
+  const { logPath } = await startBackend(TEST_PORT_OFFSET, { hasSingleWorker });
   reloadFunctionsOnChange();
   console.log(`Ready (pid ${process.pid}). Function logs are in ${logPath}.`);
 };
 
 runCommand(async () => {
   const { values, positionals } = parseArgs({
-    options: { realtime: { type: 'boolean' }, serve: { type: 'boolean' } },
+    options: {
+      realtime: { type: 'boolean' },
+      serve: { type: 'boolean' },
+      'single-worker': { type: 'boolean' },
+    },
     allowPositionals: true,
   });
-  await (values.serve ? serveBackend() : runTests(positionals, values.realtime));
+  await (values.serve
+    ? serveBackend(values['single-worker'])
+    : runTests(positionals, values.realtime));
 });

@@ -33,14 +33,13 @@ export const arrangeProfile = async ({
 
 /** Writes a profile and an Auth account with a verified address. The result has both credentials. */
 export const arrangeAccount = async ({
-  username = createUsername(),
-  email = `${username}@example.com`,
+  email = `${createUsername()}@example.com`,
   password = createRandomHex(8),
   ...profile
 } = {}) => {
   const { uid } = await getAuth().createUser({ email, password, emailVerified: true });
   return {
-    ...(await arrangeProfile({ ...profile, uid, username, isGuest: false })),
+    ...(await arrangeProfile({ ...profile, uid, isGuest: false })),
     email,
     password,
   };

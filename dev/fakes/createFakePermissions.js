@@ -1,9 +1,10 @@
 const REQUESTABLE_STATUSES = ['notAsked', 'denied'];
+const INITIAL_STATUS_BY_NAME = { exactAlarms: 'granted' };
 
-/** Every permission starts as notAsked, and a request grants it unless `setRequestResult` is used. */
+/** A permission starts as notAsked, and a request grants it unless `setRequestResult` is used. */
 export const createFakePermissions = (statusByName = new Map()) => {
   const requestResultByName = new Map();
-  const getStatus = name => statusByName.get(name) ?? 'notAsked';
+  const getStatus = name => statusByName.get(name) ?? INITIAL_STATUS_BY_NAME[name] ?? 'notAsked';
 
   const permissions = {
     check: async name => getStatus(name),

@@ -38,8 +38,13 @@ const writeConfiguration = (stateDirectory, ports) => {
   });
 };
 
-/** Starts the Auth, Firestore and Functions emulators, and resolves to the path of their log. */
-export const startEmulators = portOffset => {
+/**
+ * Starts the Auth, Firestore and Functions emulators, and resolves to the path of their log.
+ *
+ * The emulator starts a process (2 s, 150 MB) for each function and each concurrent call.
+ * `hasSingleWorker` selects its debug mode instead, where one process runs all calls in sequence.
+ */
+export const startEmulators = (portOffset, { hasSingleWorker }) => {
   const ports = getPorts(portOffset);
   const stateDirectory = getStateDirectory(portOffset);
   fs.rmSync(stateDirectory, { recursive: true, force: true });
@@ -48,7 +53,14 @@ export const startEmulators = portOffset => {
 
   const cliProcess = spawn(
     'firebase',
-    ['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID],
+    [
+      'emulators:start',
+      '--only',
+      'auth,firestore,functions',
+      '--project',
+      PROJECT_ID,
+      ...(hasSingleWorker ? [`--inspect-functions=${ports.inspector}`] : []),
+    ],
     {
       cwd: stateDirectory,
       env: { ...process.env, ...getCliEnvironment({ portOffset, ports, stateDirectory }) },

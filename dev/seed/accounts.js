@@ -1,5 +1,7 @@
-/** Each account signs in as <username>@example.com with this password. */
-export const SEED_PASSWORD = 'tillthen-dev';
+export const getTestLogin = ({ username }) => ({
+  email: `${username}@example.com`,
+  password: 'tillthen-dev',
+});
 
 /** The preview starts as the first two. */
 export const SEED_PROFILES = [

@@ -1,7 +1,7 @@
 import { arrangeAccount } from '../data/accounts.js';
 import { arrangeFriendRequest, arrangeFriendship, arrangeGroup } from '../data/conversations.js';
 import { arrangeMessage, arrangeReaction } from '../data/messages.js';
-import { SEED_FRIEND_REQUESTS, SEED_PASSWORD, SEED_PROFILES } from './accounts.js';
+import { SEED_FRIEND_REQUESTS, SEED_PROFILES } from './accounts.js';
 import { SEED_CHATS } from './chats.js';
 
 const getTimeFromNow = minutes => Math.round(Date.now() + minutes * 60000);
@@ -37,10 +37,13 @@ const seedChat = async (objectStore, accountByUsername, { name, members, message
   }
 };
 
-/** Fills empty emulators with sample accounts and chats, and returns the accounts. */
-export const seedDatabase = async objectStore => {
+/**
+ * Writes the sample accounts and chats, and returns the accounts by username. `getCredentials`
+ * supplies each profile's `email` and `password`, which are otherwise random.
+ */
+export const seedDatabase = async (objectStore, getCredentials) => {
   const accounts = await Promise.all(
-    SEED_PROFILES.map(profile => arrangeAccount({ ...profile, password: SEED_PASSWORD })),
+    SEED_PROFILES.map(profile => arrangeAccount({ ...profile, ...getCredentials?.(profile) })),
   );
   const accountByUsername = Object.fromEntries(
     accounts.map(account => [account.username, account]),
@@ -52,5 +55,5 @@ export const seedDatabase = async objectStore => {
   for (const chat of SEED_CHATS) {
     await seedChat(objectStore, accountByUsername, chat);
   }
-  return accounts;
+  return accountByUsername;
 };

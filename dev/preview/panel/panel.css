@@ -31,7 +31,7 @@ iframe {
 }
 
 aside {
-  flex: 0 0 340px;
+  flex: 0 0 380px;
   display: grid;
   gap: 12px;
   align-content: start;

@@ -11,14 +11,12 @@ import { createPreviewServices } from './createPreviewServices.js';
 import { createStoredMap } from './createStoredMap.js';
 import { installDeviceClock } from './installDeviceClock.js';
 
-const PERMISSION_NAMES = ['camera', 'microphone', 'notifications'];
+const GRANTED_PERMISSIONS = { camera: 'granted', microphone: 'granted', notifications: 'granted' };
 
 /** Gives a new installation the state of one that has been in use. */
 const arrangeSession = async ({ firebase, permissions }, { login, permissions: statuses }) => {
-  const statusByName = JSON.parse(statuses ?? '{}');
-  for (const name of PERMISSION_NAMES) {
-    permissions.setStatus(name, statusByName[name] ?? (login ? 'granted' : 'notAsked'));
-  }
+  const statusByName = { ...(login && GRANTED_PERMISSIONS), ...JSON.parse(statuses ?? '{}') };
+  Object.entries(statusByName).forEach(([name, status]) => permissions.setStatus(name, status));
   if (login === 'guest') {
     await signInAnonymously(firebase.auth);
   } else if (login) {
