@@ -1,4 +1,6 @@
 import { createFunctionCaller } from './firebase/createFunctionCaller';
+import { createMediaCache } from './media/createMediaCache';
+import { createMediaStore } from './media/createMediaStore';
 import { createStore } from './redux/createStore';
 import { createI18n } from './text/createI18n';
 import { getDeviceLanguage } from './text/languages';
@@ -17,5 +19,16 @@ export const createAppContext = (services, overrides) => {
     i18n: createI18n(getDeviceLanguage(services.device)),
     ...overrides,
   };
-  return { ...dependencies, store: createStore(dependencies) };
+  const { files } = services;
+  const mediaStore = createMediaStore({
+    files,
+    callFunction: dependencies.callFunction,
+    serverClock,
+  });
+  const extra = {
+    ...dependencies,
+    mediaStore,
+    mediaCache: createMediaCache({ files, mediaStore }),
+  };
+  return { ...extra, store: createStore(extra) };
 };

@@ -2,14 +2,17 @@ import { combineSlices, configureStore, createListenerMiddleware } from '@reduxj
 
 import { connectionSlice } from './connection/connectionSlice';
 import { draftsSlice } from './drafts/draftsSlice';
+import { playbackSlice } from './media/playbackSlice';
 import { messagesSlice } from './messages/messagesSlice';
 import { notificationsSlice } from './notifications/notificationsSlice';
 import { outboxSlice } from './outbox/outboxSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
 import { profilesSlice } from './profiles/profilesSlice';
 import { reactionsSlice } from './reactions/reactionsSlice';
+import { receiptMarksSlice } from './receipts/receiptMarksSlice';
 import { authUserChanged, selectUserId, sessionSlice } from './session/sessionSlice';
 import { SYNCED_SLICES } from './sync/syncedSlices';
+import { typingSlice } from './typing/typingSlice';
 
 const combinedReducer = combineSlices(
   connectionSlice,
@@ -17,10 +20,13 @@ const combinedReducer = combineSlices(
   messagesSlice,
   notificationsSlice,
   outboxSlice,
+  playbackSlice,
   preferencesSlice,
   profilesSlice,
   reactionsSlice,
+  receiptMarksSlice,
   sessionSlice,
+  typingSlice,
   ...SYNCED_SLICES,
 );
 

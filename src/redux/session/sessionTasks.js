@@ -5,6 +5,7 @@ import { runOutbox } from '../outbox/runOutbox';
 import { syncPreferences } from '../preferences/syncPreferences';
 import { watchOwnProfile } from '../profiles/profileThunks';
 import { markReceiptsDelivered } from '../receipts/markReceiptsDelivered';
+import { saveReceiptMarks } from '../receipts/saveReceiptMarks';
 import { syncUserCollections } from '../sync/syncUserCollections';
 import { persistUserCache } from '../sync/userCache';
 import { watchAccount } from './watchAccount';
@@ -20,5 +21,6 @@ export const SESSION_TASKS = [
   persistDrafts,
   runOutbox,
   markReceiptsDelivered,
+  saveReceiptMarks,
   runNotifications,
 ];
