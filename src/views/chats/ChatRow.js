@@ -1,0 +1,84 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { selectConversationById } from '../../redux/conversations/conversationsSlice';
+import { getStartOfDay } from '../../time/calendar';
+import Avatar from '../components/Avatar';
+import Badge from '../components/Badge';
+import Icon from '../components/Icon';
+import ListRow from '../components/ListRow';
+import Text from '../components/Text';
+import useConversationIdentity from '../hooks/useConversationIdentity';
+import useOpenConversation from '../hooks/useOpenConversation';
+import useServerTime from '../hooks/useServerTime';
+import useTimeFormatter from '../hooks/useTimeFormatter';
+import ChatPreview from './ChatPreview';
+
+const ActivityTime = ({ activityAt }) => {
+  const { formatTimeOrDay } = useTimeFormatter();
+  const startOfToday = useServerTime(getStartOfDay);
+
+  return (
+    <Text variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={1.4}>
+      {formatTimeOrDay(activityAt, startOfToday)}
+    </Text>
+  );
+};
+
+const ChatRow = ({
+  conversationId,
+  activityAt,
+  unreadCount,
+  unopenedMessageId,
+  isMuted,
+  onOpenMenu,
+}) => {
+  const { t } = useTranslation();
+  const openConversation = useOpenConversation();
+  const conversation = useSelector(state => selectConversationById(state, conversationId));
+  const { name, avatar } = useConversationIdentity(conversation);
+
+  return (
+    <ListRow
+      avatar={<Avatar {...avatar} />}
+      title={name}
+      subtitle={
+        <ChatPreview
+          conversation={conversation}
+          hasUnopenedMessage={unopenedMessageId !== null}
+          isUnread={unreadCount > 0}
+        />
+      }
+      accessory={
+        <View style={styles.accessory}>
+          <ActivityTime activityAt={activityAt} />
+          <View style={styles.status}>
+            {isMuted && (
+              <View role="img" aria-label={t('chats.muted')}>
+                <Icon name="bell-off-outline" size={18} />
+              </View>
+            )}
+            {unreadCount > 0 && (
+              <View role="img" aria-label={t('chats.unreadCount', { count: unreadCount })}>
+                <Badge count={unreadCount} isMuted={isMuted} />
+              </View>
+            )}
+          </View>
+        </View>
+      }
+      onPress={() => openConversation(conversationId, unopenedMessageId ?? undefined)}
+      onLongPress={() => onOpenMenu(conversationId)}
+      accessibilityActions={[{ name: 'openMenu', label: t('chats.options') }]}
+      onAccessibilityAction={() => onOpenMenu(conversationId)}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  accessory: { alignItems: 'flex-end', gap: 4 },
+  status: { minHeight: 22, flexDirection: 'row', alignItems: 'center', gap: 6 },
+});
+
+export default memo(ChatRow);
