@@ -13,7 +13,7 @@ export const createTestContext = ({
   user = MIRA,
   profiles = [MIRA, ANA, YUSUF],
   services = createFakeServices(),
-  callFunction = jest.fn(),
+  callFunction = jest.fn(async () => ({})),
   ...collections
 } = {}) => {
   const context = createAppContext(services, { callFunction });
