@@ -1,7 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { getPairId } from '../../../functions/shared/ids.js';
 import { selectUserId } from '../session/sessionSlice';
 import { createSyncedSlice } from '../sync/createSyncedSlice';
+import { selectIsUserBlocked } from './blocksSlice';
 
 export const friendshipsSlice = createSyncedSlice('friendships');
 
@@ -24,3 +26,16 @@ const createUserIdsSelector = relationship =>
 export const selectFriendIds = createUserIdsSelector('friend');
 export const selectIncomingRequestUserIds = createUserIdsSelector('incomingRequest');
 export const selectOutgoingRequestUserIds = createUserIdsSelector('outgoingRequest');
+
+/** Returns self, blocked, friend, incomingRequest, outgoingRequest or none. */
+export const selectRelationship = (state, otherUserId) => {
+  const userId = selectUserId(state);
+  if (otherUserId === userId) {
+    return 'self';
+  }
+  if (selectIsUserBlocked(state, otherUserId)) {
+    return 'blocked';
+  }
+  const friendship = state.friendships.byId[getPairId(userId, otherUserId)];
+  return friendship ? getRelationship(friendship, userId) : 'none';
+};

@@ -1,10 +1,91 @@
-import Header from '../components/Header';
-import Screen from '../components/Screen';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 
-const NewGroupScreen = () => (
-  <Screen>
-    <Header title="NewGroup" />
-  </Screen>
-);
+import { selectFriendIds, selectFriendshipsCollection } from '../../redux/friends/friendshipsSlice';
+import { createGroup } from '../../redux/groups/groupThunks';
+import Avatar from '../components/Avatar';
+import DiscardGuard from '../components/DiscardGuard';
+import Header from '../components/Header';
+import OfflineNotice from '../components/OfflineNotice';
+import Screen from '../components/Screen';
+import SyncedContent from '../components/SyncedContent';
+import TextField from '../components/TextField';
+import AddFriendPrompt from '../friends/AddFriendPrompt';
+import useConversationIdentity from '../hooks/useConversationIdentity';
+import useOpenConversation from '../hooks/useOpenConversation';
+import MemberPicker from './MemberPicker';
+import useGroupNameField from './useGroupNameField';
+import useMemberSelection from './useMemberSelection';
+
+const CREATOR_COUNT = 1;
+
+const NewGroupForm = ({ friendIds }) => {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const openConversation = useOpenConversation();
+  const listRef = useRef(null);
+  const selection = useMemberSelection(friendIds, CREATOR_COUNT);
+  const { fieldProps, validateName } = useGroupNameField();
+  const { avatar } = useConversationIdentity({ type: 'group', name: fieldProps.value.trim() });
+
+  const submit = async () => {
+    const name = validateName();
+    if (name) {
+      openConversation(await dispatch(createGroup(name, selection.selectedIds)));
+    } else {
+      listRef.current.scrollToOffset({ offset: 0 });
+    }
+  };
+
+  return (
+    <>
+      <MemberPicker
+        listRef={listRef}
+        selection={selection}
+        header={
+          <View style={styles.nameRow}>
+            <Avatar size={58} {...avatar} />
+            <View style={styles.nameField}>
+              <TextField {...fieldProps} />
+            </View>
+          </View>
+        }
+        submitAction={{ label: t('groups.create.submit'), onPress: submit }}
+      />
+      <DiscardGuard hasChanges={fieldProps.value !== '' || selection.selectedIds.length > 0} />
+    </>
+  );
+};
+
+const NewGroupScreen = () => {
+  const { t } = useTranslation();
+  const collection = useSelector(selectFriendshipsCollection);
+  const friendIds = useSelector(selectFriendIds);
+
+  return (
+    <Screen>
+      <Header title={t('groups.create.title')} hasBackButton />
+      <OfflineNotice />
+      <SyncedContent collection={collection}>
+        {friendIds.length > 0 ? (
+          <NewGroupForm friendIds={friendIds} />
+        ) : (
+          <AddFriendPrompt
+            icon="account-group-outline"
+            title={t('groups.create.emptyTitle')}
+            description={t('groups.create.emptyDescription')}
+          />
+        )}
+      </SyncedContent>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  nameRow: { flexDirection: 'row', gap: 12 },
+  nameField: { flex: 1 },
+});
 
 export default NewGroupScreen;
