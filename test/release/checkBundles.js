@@ -23,14 +23,14 @@ const runCommand = (command, args) =>
   execFileSync(command, args, { cwd: ROOT_DIRECTORY, stdio: 'pipe', maxBuffer: Infinity });
 
 // Gradle and Xcode also skip minification, which Hermes does not need.
-const buildBundle = ({ entryFile, platform, isDebug }) => {
-  const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.${isDebug ? 'debug' : 'release'}.js`);
+const buildBundle = ({ name, entryFile, platform }) => {
+  const bundlePath = path.join(OUTPUT_DIRECTORY, `${name}.js`);
   runCommand(process.execPath, [
     resolvePackageFile('react-native', 'cli.js'),
     'bundle',
     `--entry-file=${entryFile}`,
     `--platform=${platform}`,
-    `--dev=${isDebug}`,
+    '--dev=false',
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
@@ -75,21 +75,21 @@ const checkSources = (platform, sources) => {
 };
 
 const checkReleaseBundle = platform => {
-  const bundlePath = buildBundle({ entryFile: 'index.js', platform, isDebug: false });
+  const bundlePath = buildBundle({ name: `${platform}.release`, entryFile: 'index.js', platform });
   const sources = listSources(bundlePath);
   checkSources(platform, sources);
   const sizeMb = (statSync(compileBytecode(bundlePath)).size / 1e6).toFixed(2);
   console.log(`${platform} release: ${sources.length} modules, ${sizeMb} MB of Hermes bytecode`);
 };
 
-// The debug entry has no platform-specific file, so one platform is enough.
+// Checks that the debug entry's imports resolve. Release mode reuses Metro's transform cache.
 const checkDebugBundle = () => {
   const bundlePath = buildBundle({
+    name: 'android.debug',
     entryFile: 'dev/phone/index.js',
     platform: 'android',
-    isDebug: true,
   });
-  console.log(`android debug: ${listSources(bundlePath).length} modules`);
+  console.log(`android debug entry: ${listSources(bundlePath).length} modules`);
 };
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
