@@ -6,4 +6,7 @@ const { createDevDependencies } = require('./createDevDependencies.js');
 
 initializeApp();
 
-module.exports = createFunctions(createDevDependencies(getPorts()));
+module.exports = {
+  ...createFunctions(createDevDependencies(getPorts())),
+  ...(process.env.TILLTHEN_BENCHMARK && require('../../bench/server/baselineFunctions.js')),
+};

@@ -6,18 +6,18 @@ const SCENES = [
 const SUN_COLOR = [255, 246, 216];
 const RIDGE_COUNT = 4;
 
+// Reading a global is slow in Jest's sandbox, and these are called for every pixel.
+const { floor, hypot, max, min, sin } = Math;
+
 export const LANDSCAPE_SIZE = { width: 720, height: 540 };
 
-const mixColors = (from, to, ratio) => {
-  const clampedRatio = Math.min(Math.max(ratio, 0), 1);
-  return from.map((channel, index) => channel + (to[index] - channel) * clampedRatio);
-};
+const mix = (from, to, ratio) => from + (to - from) * min(max(ratio, 0), 1);
 
 const getRidgeY = (ridgeIndex, x, phase) =>
   0.52 +
   0.11 * ridgeIndex +
-  0.05 * Math.sin(x * (7 - ridgeIndex) + phase + ridgeIndex * 2) +
-  0.015 * Math.sin(x * 19 + phase * ridgeIndex);
+  0.05 * sin(x * (7 - ridgeIndex) + phase + ridgeIndex * 2) +
+  0.015 * sin(x * 19 + phase * ridgeIndex);
 
 /** Returns the RGBA pixels of a landscape of `LANDSCAPE_SIZE`. Each `sceneIndex` looks different. */
 export const drawLandscape = sceneIndex => {
@@ -25,23 +25,27 @@ export const drawLandscape = sceneIndex => {
   const { zenith, horizon, ground, sunX } = SCENES[sceneIndex % SCENES.length];
   const pixels = new Uint8ClampedArray(width * height * 4).fill(255);
 
+  const paintPixel = (column, row, color, opacity) => {
+    const offset = (row * width + column) * 4;
+    for (let channel = 0; channel < 3; channel += 1) {
+      pixels[offset + channel] = mix(pixels[offset + channel], color[channel], opacity);
+    }
+  };
+
   for (let column = 0; column < width; column += 1) {
-    const ridges = Array.from({ length: RIDGE_COUNT }, (_, ridgeIndex) => ({
-      topRow: getRidgeY(ridgeIndex, column / width, sceneIndex) * height,
-      color: mixColors(horizon, ground, 0.4 + (0.6 * ridgeIndex) / (RIDGE_COUNT - 1)),
-    }));
     for (let row = 0; row < height; row += 1) {
-      const sunDistance = Math.hypot(column - sunX * width, row - 0.38 * height);
-      const sunOpacity = Math.max(46 - sunDistance, 0.45 * (1 - sunDistance / 190));
-      let color = mixColors(
-        mixColors(zenith, horizon, row / (0.6 * height)),
-        SUN_COLOR,
-        sunOpacity,
-      );
-      for (const ridge of ridges.filter(({ topRow }) => row > topRow)) {
-        color = mixColors(color, ridge.color, row - ridge.topRow);
+      const sunDistance = hypot(column - sunX * width, row - 0.38 * height);
+      paintPixel(column, row, zenith, 1);
+      paintPixel(column, row, horizon, row / (0.6 * height));
+      paintPixel(column, row, SUN_COLOR, max(46 - sunDistance, 0.45 * (1 - sunDistance / 190)));
+    }
+    for (let ridgeIndex = 0; ridgeIndex < RIDGE_COUNT; ridgeIndex += 1) {
+      const topRow = getRidgeY(ridgeIndex, column / width, sceneIndex) * height;
+      const groundRatio = 0.4 + (0.6 * ridgeIndex) / (RIDGE_COUNT - 1);
+      const color = horizon.map((value, channel) => mix(value, ground[channel], groundRatio));
+      for (let row = floor(topRow); row < height; row += 1) {
+        paintPixel(column, row, color, row - topRow);
       }
-      pixels.set(color, (row * width + column) * 4);
     }
   }
   return pixels;

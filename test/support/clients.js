@@ -13,6 +13,15 @@ const apps = [];
 // The SDK logs every denied write, which tests provoke on purpose.
 setLogLevel('silent');
 
+// The emulators close an idle connection after 5 s. A test that has kept the event loop busy for
+// that long would reuse the closed connection, so connections are not kept.
+const systemFetch = globalThis.fetch;
+globalThis.fetch = (resource, options) => {
+  const headers = new Headers(options?.headers);
+  headers.set('Connection', 'close');
+  return systemFetch(resource, { ...options, headers });
+};
+
 globalThis.afterAll?.(() => Promise.all(apps.map(deleteApp)));
 
 /** A signed-out instance of the client SDK, subject to the security rules. */

@@ -1,5 +1,5 @@
 import { initializeApp } from 'firebase/app';
-import { browserLocalPersistence, initializeAuth } from 'firebase/auth';
+import { browserLocalPersistence, initializeAuth, inMemoryPersistence } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import { connectToEmulators, EMULATOR_FIREBASE_OPTIONS } from '../../connectToEmulators.js';
@@ -34,8 +34,10 @@ const ports = getPorts();
 
 const createFirebase = namespace => {
   const app = initializeApp(EMULATOR_FIREBASE_OPTIONS, namespace);
+  const verificationApp = initializeApp(EMULATOR_FIREBASE_OPTIONS, `${namespace}-verification`);
   const firebase = {
     auth: initializeAuth(app, { persistence: browserLocalPersistence }),
+    verificationAuth: initializeAuth(verificationApp, { persistence: inMemoryPersistence }),
     firestore: getFirestore(app),
     functions: getFunctions(app),
   };
