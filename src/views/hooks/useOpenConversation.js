@@ -1,5 +1,5 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { useCallback, useContext } from 'react';
 
 const getStackWithConversation = (routes, conversationId, messageId) => {
   const openRoute = routes.find(
@@ -13,18 +13,15 @@ const getStackWithConversation = (routes, conversationId, messageId) => {
  * that conversation on the stack; `messageId` is optional and scrolls to its bubble.
  */
 const useOpenConversation = () => {
-  const navigation = useNavigation();
+  const container = useContext(NavigationContainerRefContext);
 
   return useCallback(
-    (conversationId, messageId) =>
-      (navigation.getParent() ?? navigation).dispatch(state =>
-        CommonActions.reset({
-          ...state,
-          index: 1,
-          routes: getStackWithConversation(state.routes, conversationId, messageId),
-        }),
-      ),
-    [navigation],
+    (conversationId, messageId) => {
+      const state = container.getRootState();
+      const routes = getStackWithConversation(state.routes, conversationId, messageId);
+      container.resetRoot({ ...state, index: 1, routes });
+    },
+    [container],
   );
 };
 

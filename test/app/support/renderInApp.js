@@ -1,3 +1,4 @@
+import { createStackNavigator } from '@react-navigation/stack';
 import { render } from '@testing-library/react-native';
 
 import AppProviders from '../../../src/AppProviders';
@@ -10,3 +11,14 @@ export const renderInApp = (element, context = createTestContext()) => {
   });
   return context;
 };
+
+const Stack = createStackNavigator();
+
+/** Renders `component` as the only screen of a stack, and returns the context. */
+export const renderScreen = (component, context, params) =>
+  renderInApp(
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Screen" component={component} initialParams={params} />
+    </Stack.Navigator>,
+    context,
+  );
