@@ -1,0 +1,86 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { createFakeServices } from '../../../dev/fakes/createFakeServices.js';
+import { createAppContext } from '../../../src/createAppContext';
+import { conversationsSlice } from '../../../src/redux/conversations/conversationsSlice';
+import { draftChanged } from '../../../src/redux/drafts/draftsSlice';
+import { HOUR_MS, MINUTE_MS } from '../../../src/time/durations';
+import ChatsScreen from '../../../src/views/chats/ChatsScreen';
+import { createTestContext } from '../support/createTestContext';
+import {
+  ANA,
+  createDirectConversation,
+  createMessage,
+  createReceipt,
+} from '../support/exampleData';
+import { renderScreen } from '../support/renderInApp';
+
+jest.mock('../../../src/firebase/profiles', () => ({ subscribeToProfile: () => () => {} }));
+
+beforeEach(() => jest.useFakeTimers({ now: HOUR_MS }));
+afterEach(() => jest.useRealTimers());
+
+const renderWithMessage = (message, collections) =>
+  renderScreen(
+    ChatsScreen,
+    createTestContext({
+      conversations: [createDirectConversation(ANA, { lastMessage: message })],
+      pendingReceipts: [createReceipt(message, { seenAt: Date.now() })],
+      ...collections,
+    }),
+  );
+
+test('shows skeleton rows until the chats are known', () => {
+  renderScreen(ChatsScreen, createAppContext(createFakeServices()));
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+test('shows the cause and a retry button when the chats cannot load', () => {
+  const { store } = renderScreen(ChatsScreen, createAppContext(createFakeServices()));
+
+  act(() => store.dispatch(conversationsSlice.actions.listenerFailed({ reason: 'unreachable' })));
+
+  expect(screen.getByText(/Can’t reach Tillthen/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});
+
+test('previews a locked message by its remaining time', () => {
+  renderWithMessage(createMessage({ unlockAt: Date.now() + 3 * HOUR_MS + 12 * MINUTE_MS }));
+
+  expect(screen.getByText('🔒 unlocks in 3h 12m')).toBeOnTheScreen();
+});
+
+test('changes the preview and restores the badge at the millisecond of the unlock', () => {
+  renderWithMessage(createMessage({ unlockAt: Date.now() + 2500 }));
+  act(() => jest.advanceTimersByTime(2499));
+  expect(screen.queryByLabelText('1 unread message')).not.toBeOnTheScreen();
+
+  act(() => jest.advanceTimersByTime(1));
+
+  expect(screen.getByText('✨ Unlocked — tap to open')).toBeOnTheScreen();
+  expect(screen.getByLabelText('1 unread message')).toBeOnTheScreen();
+});
+
+test('lists a locked message under "Unlocking next"', () => {
+  renderWithMessage(createMessage({ kind: 'image' }));
+
+  expect(screen.getByRole('button', { name: /^Locked photo, Ana\. Unlocks/ })).toBeOnTheScreen();
+});
+
+test('shows neither a countdown nor a card for a blocked sender', () => {
+  renderWithMessage(createMessage(), { blocks: [{ id: ANA.id }] });
+
+  expect(screen.queryByText(/unlocks in|Unlocking next/)).not.toBeOnTheScreen();
+});
+
+test('previews a draft', () => {
+  const message = createMessage();
+  const { store } = renderWithMessage(message);
+
+  act(() =>
+    store.dispatch(draftChanged({ conversationId: message.conversationId, text: 'See\nyou' })),
+  );
+
+  expect(screen.getByText('Draft: See you')).toBeOnTheScreen();
+});
