@@ -2,6 +2,7 @@ import { createFunctionCaller } from './firebase/createFunctionCaller';
 import { createMediaCache } from './media/createMediaCache';
 import { createMediaStore } from './media/createMediaStore';
 import { createStore } from './redux/createStore';
+import { sessionRefused } from './redux/session/sessionSlice';
 import { createI18n } from './text/createI18n';
 import { getDeviceLanguage } from './text/languages';
 import { createServerClock } from './time/createServerClock';
@@ -15,7 +16,9 @@ export const createAppContext = (services, overrides) => {
     firebase: services.firebase,
     serverClock,
     ticker: createTicker(serverClock),
-    callFunction: createFunctionCaller(services.firebase, serverClock),
+    callFunction: createFunctionCaller(services.firebase, serverClock, () =>
+      store.dispatch(sessionRefused()),
+    ),
     i18n: createI18n(getDeviceLanguage(services.device)),
     ...overrides,
   };
@@ -30,5 +33,6 @@ export const createAppContext = (services, overrides) => {
     mediaStore,
     mediaCache: createMediaCache({ files, mediaStore }),
   };
-  return { ...extra, store: createStore(extra) };
+  const store = createStore(extra);
+  return { ...extra, store };
 };

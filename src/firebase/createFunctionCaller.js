@@ -1,13 +1,13 @@
 import { httpsCallable } from 'firebase/functions';
 
-import { toAppError, withTimeout } from './errors';
+import { isSessionEndError, toAppError, withTimeout } from './errors';
 
 /**
  * Returns `callFunction(name, input, { timeoutMs })`, which resolves to the callable's response or
  * rejects with an error that has a `reason`. Every response and refusal corrects `serverClock`.
  */
 export const createFunctionCaller =
-  (firebase, serverClock) =>
+  (firebase, serverClock, onSessionRefused) =>
   async (name, input = {}, { timeoutMs } = {}) => {
     const startedAtMs = performance.now();
     const addClockSample = ({ serverTime } = {}) => {
@@ -23,6 +23,10 @@ export const createFunctionCaller =
       return data;
     } catch (error) {
       addClockSample(error.details);
-      throw toAppError(error);
+      const appError = toAppError(error);
+      if (isSessionEndError(appError)) {
+        onSessionRefused?.();
+      }
+      throw appError;
     }
   };

@@ -26,6 +26,9 @@ export const toAppError = error =>
         error.message,
       );
 
+export const isSessionEndError = ({ reason }) =>
+  reason === ERROR_REASONS.sessionRevoked || reason === ERROR_REASONS.accountDeleted;
+
 /** Rejects with the reason `timeout` unless `promise` settles within `timeoutMs`. */
 export const withTimeout = (promise, timeoutMs = REQUEST_TIMEOUT_MS) => {
   let timer;

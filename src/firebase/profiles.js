@@ -4,13 +4,13 @@ import { subscribeToDocument } from './subscriptions';
 
 const toProfile = (id, user) => {
   if (!user || user.deletedAt) {
-    return { id, isDeleted: true };
+    return { id, isDeleted: true, deletedAt: user?.deletedAt ?? null };
   }
   const { username, displayName, emoji, isGuest } = user;
   return { id, username, displayName, emoji, isGuest };
 };
 
-/** A user without a profile document is reported as `{ id, isDeleted: true }`. */
+/** A user without a profile is `{ id, isDeleted: true, deletedAt }`; null if there never was one. */
 export const subscribeToProfile = ({ firestore }, userId, { onData, onError }) =>
   subscribeToDocument(doc(firestore, 'users', userId), {
     onData: user => onData(toProfile(userId, user)),

@@ -1,5 +1,5 @@
 import { initializeApp } from 'firebase/app';
-import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
+import { getReactNativePersistence, initializeAuth, inMemoryPersistence } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
@@ -11,6 +11,9 @@ export const createFirebase = options => {
   return {
     // getAuth() keeps the session in memory only, which would lose a guest on restart.
     auth: initializeAuth(app, { persistence: getReactNativePersistence(storage) }),
+    verificationAuth: initializeAuth(initializeApp(options, 'verification'), {
+      persistence: inMemoryPersistence,
+    }),
     firestore: getFirestore(app),
     functions: getFunctions(app),
   };

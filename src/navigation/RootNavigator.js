@@ -18,6 +18,7 @@ import OnboardingScreen from '../views/onboarding/OnboardingScreen';
 import StartScreen from '../views/onboarding/StartScreen';
 import EditProfileScreen from '../views/profile/EditProfileScreen';
 import ProfileSetupScreen from '../views/profile/ProfileSetupScreen';
+import LanguageRestartDialog from '../views/settings/LanguageRestartDialog';
 import PrivacyScreen from '../views/settings/PrivacyScreen';
 import SignInScreen from '../views/signIn/SignInScreen';
 import MainTabs from './MainTabs';
@@ -61,6 +62,7 @@ const RootNavigator = () => {
           ))}
         </Stack.Group>
       </Stack.Navigator>
+      <LanguageRestartDialog />
       <ProfileLinkHandler isReady={phase === 'ready'} />
       {phase === 'ready' && <NotificationHandler key={userId} />}
     </>

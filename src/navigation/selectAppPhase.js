@@ -7,7 +7,8 @@ export const selectAppPhase = state => {
     return selectIsSessionRestored(state) ? 'signedOut' : 'starting';
   }
   const profile = selectOwnProfile(state);
-  if (!profile) {
+  // The session of a deleted account is about to end.
+  if (!profile || profile.deletedAt) {
     return 'starting';
   }
   return profile.isDeleted ? 'profileSetup' : 'ready';

@@ -4,7 +4,14 @@ import { deviceStateLoaded } from '../storage/deviceState';
 
 export const sessionSlice = createSlice({
   name: 'session',
-  initialState: { isRestored: false, user: null, profileError: null },
+  initialState: {
+    isRestored: false,
+    user: null,
+    profileError: null,
+    isSwitchingAccount: false,
+    refusalCount: 0,
+    endReason: null,
+  },
   reducers: {
     authUserChanged: (state, { payload: user }) => {
       state.isRestored = true;
@@ -12,6 +19,22 @@ export const sessionSlice = createSlice({
     },
     ownProfileFailed: (state, { payload: error }) => {
       state.profileError = error;
+    },
+    ownProfileRetried: state => {
+      state.profileError = null;
+    },
+    accountSwitchStarted: state => {
+      state.isSwitchingAccount = true;
+    },
+    accountSwitchFailed: state => {
+      state.isSwitchingAccount = false;
+    },
+    /** The server refused a request in a way that suggests a revoked session or deleted account. */
+    sessionRefused: state => {
+      state.refusalCount += 1;
+    },
+    sessionEnded: (state, { payload: reason }) => {
+      state.endReason = reason;
     },
   },
   extraReducers: builder =>
@@ -25,10 +48,30 @@ export const sessionSlice = createSlice({
     selectIsSessionRestored: state => state.isRestored,
     selectAuthUser: state => state.user,
     selectUserId: state => state.user?.id ?? null,
+    selectIsGuest: ({ user }) => Boolean(user?.isAnonymous && !user.email),
     selectOwnProfileError: state => state.profileError,
+    selectIsSwitchingAccount: state => state.isSwitchingAccount,
+    selectSessionRefusalCount: state => state.refusalCount,
+    selectSessionEndReason: state => state.endReason,
   },
 });
 
-export const { authUserChanged, ownProfileFailed } = sessionSlice.actions;
-export const { selectIsSessionRestored, selectAuthUser, selectUserId, selectOwnProfileError } =
-  sessionSlice.selectors;
+export const {
+  authUserChanged,
+  ownProfileFailed,
+  ownProfileRetried,
+  accountSwitchStarted,
+  accountSwitchFailed,
+  sessionRefused,
+  sessionEnded,
+} = sessionSlice.actions;
+export const {
+  selectIsSessionRestored,
+  selectAuthUser,
+  selectUserId,
+  selectIsGuest,
+  selectOwnProfileError,
+  selectIsSwitchingAccount,
+  selectSessionRefusalCount,
+  selectSessionEndReason,
+} = sessionSlice.selectors;

@@ -1,6 +1,53 @@
-import { signInAsGuest } from '../../firebase/auth';
+import { ERROR_REASONS } from '../../../functions/shared/errorReasons.js';
+import { signOutOfAuth } from '../../firebase/auth';
+import { reconnect } from '../connection/connectionThunks';
+import { unregisterDevice } from '../notifications/deviceRegistration';
+import {
+  accountSwitchStarted,
+  ownProfileRetried,
+  selectIsGuest,
+  sessionEnded,
+} from './sessionSlice';
 
-export const continueAsGuest =
+const EMPTY_GUEST_DELETION_TIMEOUT_MS = 3000;
+
+export const retryOwnProfile = () => dispatch => {
+  dispatch(ownProfileRetried());
+  return dispatch(reconnect());
+};
+
+/** Also works offline. `runSessions` then erases the user's data on the device. */
+export const signOut =
   () =>
-  (_dispatch, _getState, { firebase }) =>
-    signInAsGuest(firebase);
+  async (dispatch, _getState, { firebase }) => {
+    await dispatch(unregisterDevice());
+    await signOutOfAuth(firebase);
+  };
+
+/** Signs out of a session that the server no longer accepts. Onboarding shows `reason`. */
+export const endSession =
+  reason =>
+  async (dispatch, _getState, { firebase }) => {
+    await signOutOfAuth(firebase);
+    dispatch(sessionEnded(reason));
+  };
+
+export const deleteMyData =
+  username =>
+  async (dispatch, _getState, { callFunction }) => {
+    await callFunction('deleteMyData', { username });
+    await dispatch(endSession(ERROR_REASONS.accountDeleted));
+  };
+
+/** Signs out a user who has no profile yet. Such a guest is deleted if the server is reachable. */
+export const cancelProfileSetup =
+  () =>
+  async (dispatch, getState, { firebase, callFunction }) => {
+    if (selectIsGuest(getState())) {
+      dispatch(accountSwitchStarted());
+      await callFunction('deleteMyData', {}, { timeoutMs: EMPTY_GUEST_DELETION_TIMEOUT_MS }).catch(
+        () => {},
+      );
+    }
+    await signOutOfAuth(firebase);
+  };

@@ -17,10 +17,23 @@ const VARIANT_COLORS = {
   onBrandOutline: { background: 'transparent', content: 'onBrand', border: 'onBrand' },
 };
 
-/** If `onPress` returns a promise, the button shows progress, ignores taps and shows a rejection. */
-const Button = ({ label, icon, variant = 'primary', isCompact, onPress, style, ...props }) => {
+/**
+ * If `onPress` returns a promise, the button shows progress, ignores taps and shows a rejection.
+ * `isBusy` shows progress for a request that started elsewhere, such as from the keyboard.
+ */
+const Button = ({
+  label,
+  icon,
+  variant = 'primary',
+  isCompact,
+  isBusy,
+  onPress,
+  style,
+  ...props
+}) => {
   const { colors } = useTheme();
-  const { isPending, handlePress } = useAsyncPress(onPress);
+  const { isPending: isPressPending, handlePress } = useAsyncPress(onPress);
+  const isPending = isPressPending || Boolean(isBusy);
   const { background, content, border = 'transparent' } = VARIANT_COLORS[variant];
 
   return (

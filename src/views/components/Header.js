@@ -11,7 +11,7 @@ import Text from './Text';
  * The colored bar of a screen. `children` replace the title, and `action` is
  * `{ icon, label, onPress }`.
  */
-const Header = ({ title, hasBackButton, action, color = 'header', children }) => {
+const Header = ({ title, hasBackButton, onBack, action, color = 'header', children }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -25,7 +25,7 @@ const Header = ({ title, hasBackButton, action, color = 'header', children }) =>
             icon="arrow-left"
             label={t('common.back')}
             color="onHeader"
-            onPress={() => navigation.goBack()}
+            onPress={onBack ?? (() => navigation.goBack())}
           />
         )}
         <View style={styles.title}>

@@ -1,10 +1,44 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+
+import { cancelProfileSetup } from '../../redux/session/sessionThunks';
+import ConfirmDialog from '../components/ConfirmDialog';
 import Header from '../components/Header';
 import Screen from '../components/Screen';
+import { AVATAR_EMOJIS } from './EmojiGrid';
+import ProfileForm from './ProfileForm';
+import useProfileForm from './useProfileForm';
 
-const ProfileSetupScreen = () => (
-  <Screen>
-    <Header title="ProfileSetup" />
-  </Screen>
-);
+const EMPTY_PROFILE = { username: '', displayName: '', emoji: AVATAR_EMOJIS[0] };
+
+const ProfileSetupScreen = () => {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const form = useProfileForm(EMPTY_PROFILE);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const returnToOnboarding = () => dispatch(cancelProfileSetup());
+
+  return (
+    <Screen>
+      <Header
+        title={t('profile.setupTitle')}
+        hasBackButton
+        onBack={form.hasUnsavedChanges ? () => setIsConfirming(true) : returnToOnboarding}
+      />
+      <ProfileForm form={form} />
+      <ConfirmDialog
+        isOpen={isConfirming}
+        title={t('profile.discard.title')}
+        description={t('profile.discard.description')}
+        confirmLabel={t('profile.discard.confirm')}
+        cancelLabel={t('profile.discard.cancel')}
+        onConfirm={returnToOnboarding}
+        onClose={() => setIsConfirming(false)}
+      />
+    </Screen>
+  );
+};
 
 export default ProfileSetupScreen;

@@ -1,0 +1,36 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+
+import Card from './Card';
+import Icon from './Icon';
+import Text from './Text';
+
+/** The outcome of a form's request, or nothing without a `text`. */
+const FormMessage = ({ text, isSuccess }) => {
+  useEffect(() => {
+    if (text) {
+      AccessibilityInfo.announceForAccessibility(text);
+    }
+  }, [text]);
+
+  if (!text) {
+    return null;
+  }
+  const color = isSuccess ? 'success' : 'error';
+
+  return (
+    <Card color="surfaceVariant" style={styles.card}>
+      <Icon name={isSuccess ? 'check-circle' : 'alert-circle'} size={20} color={color} />
+      <Text role="alert" variant="secondary" style={styles.text}>
+        {text}
+      </Text>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: 12, paddingHorizontal: 14, paddingVertical: 12 },
+  text: { flex: 1 },
+});
+
+export default FormMessage;

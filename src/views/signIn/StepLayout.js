@@ -1,0 +1,31 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import Header from '../components/Header';
+import Icon from '../components/Icon';
+import ProgressRing from '../components/ProgressRing';
+import Text from '../components/Text';
+
+const StepLayout = ({ title, icon, description, children }) => (
+  <>
+    <Header title={title} hasBackButton />
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <View style={styles.introduction}>
+        <ProgressRing progress={0.75} size={72} color="primary">
+          <Icon name={icon} size={32} color="primary" />
+        </ProgressRing>
+        <Text color="onSurfaceVariant" style={styles.description}>
+          {description}
+        </Text>
+      </View>
+      {children}
+    </ScrollView>
+  </>
+);
+
+const styles = StyleSheet.create({
+  content: { gap: 12, padding: 16 },
+  introduction: { alignItems: 'center', gap: 16, padding: 8 },
+  description: { textAlign: 'center' },
+});
+
+export default StepLayout;
