@@ -6,12 +6,17 @@ const IGNORABLE_CHARACTERS = /\p{Default_Ignorable_Code_Point}/gu;
 const BIDI_EMBEDDING_CONTROLS = /[\u202A-\u202E\u2066-\u2069]/g;
 const WHITESPACE_AND_CONTROLS = /[\s\p{Cc}]+/gu;
 const VARIATION_SELECTORS = /\uFE0E|\uFE0F/g;
+const SURROGATES = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
 const TEXT_PRESENTATION_EMOJI = /(?!\p{Emoji_Presentation})\p{Emoji}(?!\p{Emoji_Modifier})/gu;
 
 // Arabic-Indic, Persian and full-width digits. Each block's zero is at a multiple of 16.
 const NON_ASCII_DIGITS = /[\u0660-\u0669\u06F0-\u06F9\uFF10-\uFF19]/g;
 
 export const countCodePoints = text => Array.from(text).length;
+
+/** Half of a surrogate pair, as left by a cut through an emoji, is not valid in Firestore. */
+export const replaceLoneSurrogates = text =>
+  text.replace(SURROGATES, match => (match.length === 2 ? match : '\uFFFD'));
 
 export const hasVisibleCharacters = text =>
   text.replace(INVISIBLE_CHARACTERS, '').replace(BLANK_BRAILLE_PATTERN, '') !== '';

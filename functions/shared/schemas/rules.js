@@ -1,6 +1,6 @@
 import Joi from 'joi';
 
-import { countCodePoints, hasVisibleCharacters } from '../normalize.js';
+import { countCodePoints, hasVisibleCharacters, replaceLoneSurrogates } from '../normalize.js';
 
 /** Builds a joi `custom` rule that fails with `reason` unless `isValid(value)`. */
 export const createRule = (isValid, reason, describeViolation) => (value, helpers) =>
@@ -10,7 +10,7 @@ export const createRule = (isValid, reason, describeViolation) => (value, helper
 export const createTextSchema = (normalize = text => text) =>
   Joi.string()
     .min(0)
-    .custom(text => normalize(text));
+    .custom(text => normalize(replaceLoneSurrogates(text)));
 
 export const requireVisibleText = reason =>
   createRule(hasVisibleCharacters, reason, () => 'must contain a visible character');
