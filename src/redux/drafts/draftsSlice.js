@@ -1,6 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { hasVisibleCharacters } from '../../../functions/shared/normalize.js';
+import { MAX_MESSAGE_TEXT_LENGTH } from '../../../functions/shared/limits.js';
+import { countCodePoints, hasVisibleCharacters } from '../../../functions/shared/normalize.js';
 
 const DEFAULT_LOCK_DURATION_SEC = 3600;
 
@@ -49,6 +50,9 @@ export const draftsSlice = createSlice({
 
 export const getDraftLock = ({ lockDurationSec, unlockAt }) =>
   unlockAt === null ? { lockDurationSec } : { unlockAt };
+
+/** Returns by how many code points `text` is over the limit; not positive if it fits. */
+export const getExcessLength = text => countCodePoints(text.trim()) - MAX_MESSAGE_TEXT_LENGTH;
 
 export const hasDraftContent = ({ text, attachment }) =>
   attachment !== null || hasVisibleCharacters(text);

@@ -1,4 +1,5 @@
 import { persistDrafts } from '../drafts/persistDrafts';
+import { eraseDeletedMedia } from '../media/eraseDeletedMedia';
 import { persistMessages } from '../messages/persistMessages';
 import { runNotifications } from '../notifications/runNotifications';
 import { runOutbox } from '../outbox/runOutbox';
@@ -20,6 +21,7 @@ export const SESSION_TASKS = [
   persistMessages,
   persistDrafts,
   runOutbox,
+  eraseDeletedMedia,
   markReceiptsDelivered,
   saveReceiptMarks,
   runNotifications,

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { useServices } from '../../AppContext';
+import Icon from '../components/Icon';
+import ProgressRing from '../components/ProgressRing';
+import Text from '../components/Text';
+import useTimeFormatter from '../hooks/useTimeFormatter';
+import { DURATION_RANGE } from './wheelColumns';
+
+/** Returns "Buenos Aires" for "America/Argentina/Buenos_Aires". */
+const getTimeZoneCity = timeZone => timeZone.split('/').pop().replace(/_/g, ' ');
+
+const UnlockSummary = ({ unlockAt, nowMs }) => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { device } = useServices();
+  const { formatRemaining, formatUnlockTime } = useTimeFormatter();
+
+  return (
+    <View
+      accessible
+      aria-live="polite"
+      style={[styles.summary, { backgroundColor: colors.lockedBubble }]}>
+      <ProgressRing progress={(unlockAt - nowMs) / DURATION_RANGE.maxMs} size={42} strokeWidth={3}>
+        <Icon name="lock-clock" size={18} color="lockedRing" />
+      </ProgressRing>
+      <View style={styles.lines}>
+        <Text variant="button" color="onLockedBubble">
+          {formatUnlockTime(unlockAt, nowMs)}
+        </Text>
+        <Text variant="caption" color="onLockedBubbleVariant">
+          {t('composer.picker.summary', {
+            remaining: formatRemaining(unlockAt - nowMs),
+            city: getTimeZoneCity(device.getTimeZone()),
+          })}
+        </Text>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+    borderRadius: 16,
+  },
+  lines: { flex: 1, gap: 2 },
+});
+
+export default UnlockSummary;

@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { MIN_TOUCH_TARGET } from '../../assets/theme';
+import { SECOND_MS } from '../../time/durations';
+import Icon from '../components/Icon';
+import LeftToRightRow from '../components/LeftToRightRow';
+import Spinner from '../components/Spinner';
+import Text from '../components/Text';
+import Touchable from '../components/Touchable';
+import { getBubbleColors } from '../conversation/bubbles/getBubbleColors';
+import useTimeFormatter from '../hooks/useTimeFormatter';
+import SeekBar from './SeekBar';
+import useVoicePlayback from './useVoicePlayback';
+
+/**
+ * A play button, a waveform and the elapsed time, followed by `footer`. `isOwn` selects the colors
+ * for an outgoing bubble. Other props go to the play button.
+ */
+const VoicePlayer = ({ loadUri, durationSec, waveform, isOwn, footer, ...buttonProps }) => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatElapsed } = useTimeFormatter();
+  const { status, toggle, seek, ...playback } = useVoicePlayback(loadUri);
+  const { accent, secondaryText } = getBubbleColors({ isOwn, isLocked: false });
+  const iconColor = isOwn ? 'outgoingBubble' : 'onPrimary';
+  const isActive = status === 'playing' || status === 'loading';
+
+  const durationMs = durationSec * SECOND_MS;
+  const positionMs = Math.min(playback.positionMs, durationMs);
+  const duration = formatElapsed(durationMs);
+  const position = t('media.position', { elapsed: formatElapsed(positionMs), duration });
+
+  return (
+    <View>
+      <LeftToRightRow style={styles.controls}>
+        <Touchable
+          aria-label={t(isActive ? 'media.pause' : 'media.play', { duration })}
+          onPress={toggle}
+          style={[styles.button, { backgroundColor: colors[accent] }]}
+          {...buttonProps}>
+          {status === 'loading' ? (
+            <Spinner aria-hidden color={iconColor} />
+          ) : (
+            <Icon name={isActive ? 'pause' : 'play'} size={26} color={iconColor} />
+          )}
+        </Touchable>
+        <SeekBar
+          waveform={waveform}
+          color={accent}
+          positionMs={positionMs}
+          durationMs={durationMs}
+          valueText={position}
+          onSeek={seek}
+          onLongPress={buttonProps.onLongPress}
+        />
+      </LeftToRightRow>
+      <View style={styles.caption}>
+        <Text variant="caption" color={secondaryText} style={styles.time}>
+          {status === 'stopped' && positionMs === 0 ? duration : position}
+        </Text>
+        {footer}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  controls: { alignItems: 'center', gap: 10 },
+  button: {
+    width: MIN_TOUCH_TARGET,
+    height: MIN_TOUCH_TARGET,
+    borderRadius: MIN_TOUCH_TARGET / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  caption: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 8 },
+  time: { fontVariant: ['tabular-nums'] },
+});
+
+export default VoicePlayer;
