@@ -41,7 +41,7 @@ export const subscribeToMessage = ({ firestore }, conversationId, messageId, { o
 
 /**
  * Listens to the messages created from `startAt` (ms), newest first. The optional bounds are
- * `endBefore` (ms), `olderThan` (a message) and `maxCount`.
+ * `endBefore` (ms), `olderThan` (`{ createdAt, id }`) and `maxCount`.
  */
 export const subscribeToMessages = ({ firestore }, conversationId, range, handlers) => {
   const { startAt, endBefore, olderThan, maxCount } = range;

@@ -4,25 +4,25 @@ import { selectAreReceiptsLoaded, selectPendingReceipt } from '../receipts/pendi
 import { compareMessages } from './compareMessages';
 import { selectHistory } from './messagesSlice';
 
-const isInTimeline = (message, oldestMessage) =>
-  !oldestMessage || compareMessages(message, oldestMessage) >= 0;
+const isInTimeline = (message, startCursor) =>
+  !startCursor || compareMessages(message, startCursor) >= 0;
 
 /** The messages of the loaded pages, oldest first. */
 export const selectTimeline = createSelector(
   [
     (state, conversationId) => selectHistory(state, conversationId).byId,
-    (state, conversationId) => selectHistory(state, conversationId).oldestMessage,
+    (state, conversationId) => selectHistory(state, conversationId).startCursor,
   ],
-  (messagesById, oldestMessage) =>
+  (messagesById, startCursor) =>
     Object.values(messagesById)
-      .filter(message => isInTimeline(message, oldestMessage))
+      .filter(message => isInTimeline(message, startCursor))
       .sort(compareMessages),
 );
 
 /** True while the listeners of an open conversation keep this message up to date. */
 export const selectIsMessageLive = (state, conversationId, messageId) => {
-  const { byId, isLive, oldestMessage } = selectHistory(state, conversationId);
-  return isLive && messageId in byId && isInTimeline(byId[messageId], oldestMessage);
+  const { byId, isLive, startCursor } = selectHistory(state, conversationId);
+  return isLive && messageId in byId && isInTimeline(byId[messageId], startCursor);
 };
 
 /** True if the message does not exist, or was sent before the user joined. */

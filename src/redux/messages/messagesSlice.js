@@ -4,15 +4,15 @@ import { toMessage } from '../../firebase/messages';
 
 /**
  * What is known of one conversation. `byId` also holds single messages, such as quoted ones.
- * The timeline is the part without gaps, from `oldestMessage` on.
+ * The timeline is the part without gaps, from `startCursor` (`{ createdAt, id }`) on. The cursor is
+ * null until a page has been loaded, and `isLive` is true while the pages have listeners.
  */
 const createHistory = () => ({
   byId: {},
   unavailableById: {},
   deliveryStatusById: {},
-  oldestMessage: null,
+  startCursor: null,
   hasOlderMessages: true,
-  isLoaded: false,
   isLive: false,
   pageRequest: null,
   error: null,
@@ -24,8 +24,6 @@ const getHistory = (state, conversationId) => {
   state[conversationId] ??= createHistory();
   return state[conversationId];
 };
-
-const getCursor = ({ id, createdAt }) => ({ id, createdAt });
 
 const STATE_ORDER = ['locked', 'unlocked', 'deleted'];
 
@@ -68,16 +66,13 @@ export const messagesSlice = createSlice({
       }
     },
 
-    pageReceived: (state, { payload: { conversationId, messages, hasOlderMessages } }) => {
+    pageReceived: (state, { payload }) => {
+      const { conversationId, messages, startCursor, hasOlderMessages } = payload;
       const history = getHistory(state, conversationId);
-      const oldest = messages.at(-1);
       storeMessages(history, messages);
-      if (oldest) {
-        history.oldestMessage = getCursor(oldest);
-      }
       Object.assign(history, {
+        startCursor,
         hasOlderMessages,
-        isLoaded: true,
         isLive: true,
         pageRequest: null,
         error: null,
@@ -95,12 +90,11 @@ export const messagesSlice = createSlice({
     },
 
     messageCacheLoaded: (state, { payload: entries }) =>
-      entries.forEach(({ conversationId, messages, deliveryStatusById, isLoaded }) => {
+      entries.forEach(({ conversationId, messages, deliveryStatusById, startCursor }) => {
         const history = getHistory(state, conversationId);
-        if (!history.isLoaded) {
+        if (!history.isLive) {
           storeMessages(history, messages);
-          Object.assign(history, { deliveryStatusById, isLoaded });
-          history.oldestMessage = isLoaded && messages.length > 0 ? getCursor(messages[0]) : null;
+          Object.assign(history, { deliveryStatusById, startCursor });
         }
       }),
 

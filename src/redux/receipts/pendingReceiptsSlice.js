@@ -1,14 +1,31 @@
+import { createSelector } from '@reduxjs/toolkit';
+
 import { getReceiptId } from '../../../functions/shared/ids.js';
 import { selectUserId } from '../session/sessionSlice';
 import { createSyncedSlice } from '../sync/createSyncedSlice';
+import { selectMarkedTimesByReceiptId } from './receiptMarksSlice';
 
 /** The user's own receipts for the messages that they have not opened yet. */
 export const pendingReceiptsSlice = createSyncedSlice('pendingReceipts');
 
-export const selectPendingReceipts = state => state.pendingReceipts.list;
+/** Includes the timestamps that this device has set and the server may not have yet. */
+export const selectPendingReceipts = createSelector(
+  [state => state.pendingReceipts.list, selectMarkedTimesByReceiptId],
+  (receipts, timesByReceiptId) =>
+    receipts
+      .map(receipt =>
+        receipt.id in timesByReceiptId ? { ...receipt, ...timesByReceiptId[receipt.id] } : receipt,
+      )
+      .filter(({ revealedAt }) => revealedAt === null),
+);
+
+const selectPendingReceiptsById = createSelector(
+  [selectPendingReceipts],
+  receipts => new Map(receipts.map(receipt => [receipt.id, receipt])),
+);
 
 export const selectPendingReceipt = (state, messageId) =>
-  state.pendingReceipts.byId[getReceiptId(messageId, selectUserId(state))];
+  selectPendingReceiptsById(state).get(getReceiptId(messageId, selectUserId(state)));
 
 export const selectAreReceiptsLoaded = state => state.pendingReceipts.isLoaded;
 

@@ -6,6 +6,12 @@ import { getBubbleColors } from './getBubbleColors';
 export const COVER_RING_SIZE = 52;
 
 const PREFERRED_WIDTH = 240;
+const MIN_WINDOW_WIDTH_FOR_FULL_SIZE = 360;
+
+export const CoverHeadline = props => {
+  const isNarrow = useWindowDimensions().width < MIN_WINDOW_WIDTH_FOR_FULL_SIZE;
+  return <Text variant="countdown" style={isNarrow && styles.narrowHeadline} {...props} />;
+};
 
 /**
  * The inside of a locked bubble: a `ring` beside a `title`, `children` and a `caption`. With large
@@ -42,6 +48,7 @@ const styles = StyleSheet.create({
     columnGap: 12,
     rowGap: 4,
   },
+  narrowHeadline: { fontSize: 20 },
   lines: { flexGrow: 1, flexShrink: 1 },
 });
 

@@ -1,28 +1,25 @@
 import { useEffect, useState } from 'react';
-import { Animated, Easing, StyleSheet, useWindowDimensions } from 'react-native';
+import { Animated, Easing } from 'react-native';
 
 import { SECOND_MS } from '../../../time/durations';
 import CountdownRing from '../../components/CountdownRing';
-import Text from '../../components/Text';
 import useHasTimePassed from '../../hooks/useHasTimePassed';
 import useReducedMotion from '../../hooks/useReducedMotion';
 import useServerTime from '../../hooks/useServerTime';
 import useTimeFormatter from '../../hooks/useTimeFormatter';
-import CoverLayout, { COVER_RING_SIZE } from './CoverLayout';
+import CoverLayout, { COVER_RING_SIZE, CoverHeadline } from './CoverLayout';
 import { getBubbleColors } from './getBubbleColors';
 
 const PULSE_LEAD_MS = 10 * SECOND_MS;
-const MIN_WIDTH_FOR_FULL_SIZE = 360;
 
 const Countdown = ({ unlockAt, color }) => {
   const { formatCountdown } = useTimeFormatter();
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_FULL_SIZE;
   const text = useServerTime(nowMs => formatCountdown(unlockAt - nowMs));
 
   return (
-    <Text role="timer" variant="countdown" color={color} style={isNarrow && styles.narrow}>
+    <CoverHeadline role="timer" color={color}>
       {text}
-    </Text>
+    </CoverHeadline>
   );
 };
 
@@ -75,9 +72,5 @@ const LockedContent = ({ kind, createdAt, unlockAt, isOwn, title, caption }) => 
     </CoverLayout>
   );
 };
-
-const styles = StyleSheet.create({
-  narrow: { fontSize: 20 },
-});
 
 export default LockedContent;

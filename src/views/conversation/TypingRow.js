@@ -1,0 +1,70 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { TYPING_INDICATOR_LIFETIME_MS } from '../../../functions/shared/limits.js';
+import { useAppContext } from '../../AppContext';
+import { selectBlocksByUserId } from '../../redux/friends/blocksSlice';
+import { selectUserId } from '../../redux/session/sessionSlice';
+import { selectTypingIndicators } from '../../redux/typing/typingSlice';
+import { watchTyping } from '../../redux/typing/typingThunks';
+import Text from '../components/Text';
+import useHasTimePassed from '../hooks/useHasTimePassed';
+import useMemberName from './useMemberName';
+
+const getExpiryTime = ({ updatedAt }) => updatedAt + TYPING_INDICATOR_LIFETIME_MS;
+
+const useTypingUserIds = conversationId => {
+  const dispatch = useDispatch();
+  const { serverClock } = useAppContext();
+  const userId = useSelector(selectUserId);
+  const blocksByUserId = useSelector(selectBlocksByUserId);
+  const indicators = useSelector(state => selectTypingIndicators(state, conversationId))
+    .filter(({ id }) => id !== userId && !(id in blocksByUserId))
+    .filter(indicator => getExpiryTime(indicator) > serverClock.getNow());
+
+  useEffect(() => dispatch(watchTyping(conversationId)), [conversationId, dispatch]);
+  // Re-renders when the first indicator expires.
+  useHasTimePassed(Math.min(...indicators.map(getExpiryTime)));
+
+  return indicators.map(({ id }) => id);
+};
+
+/** Keeps its height while nobody is typing, so that the messages do not move. */
+const TypingRow = ({ conversationId }) => {
+  const { t } = useTranslation();
+  const userIds = useTypingUserIds(conversationId);
+  const name = useMemberName(userIds[0]);
+  const otherName = useMemberName(userIds[1]);
+
+  const getText = () => {
+    switch (userIds.length) {
+      case 0:
+        return ' ';
+      case 1:
+        return t('conversation.typing.single', { name });
+      case 2:
+        return t('conversation.typing.pair', { name, otherName });
+      default:
+        return t('conversation.typing.several');
+    }
+  };
+
+  return (
+    <Text
+      aria-hidden={userIds.length === 0}
+      variant="caption"
+      color="onSurfaceVariant"
+      numberOfLines={1}
+      style={styles.row}>
+      {getText()}
+    </Text>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { minHeight: 24, paddingHorizontal: 16, paddingVertical: 4 },
+});
+
+export default TypingRow;

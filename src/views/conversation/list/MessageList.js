@@ -1,0 +1,135 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+
+import { olderMessagesRequested } from '../../../redux/messages/messagesSlice';
+import OutboxBubble from '../../composer/OutboxBubble';
+import { DaySeparator, OlderMessagesIndicator, UnreadDivider } from './listMarkers';
+import MessageRow, { MAX_BUBBLE_WIDTH } from './MessageRow';
+import ScrollToLatestButton from './ScrollToLatestButton';
+import UnlockedPill from './UnlockedPill';
+
+// A row that is fully visible always counts, and a partly visible one from this share of the list.
+const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 12 };
+const NEAR_LATEST_OFFSET = 120;
+const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_LATEST_OFFSET };
+const PREFETCH_ROW_COUNT = 8;
+
+/** A message counts as shown while it is in the viewport and `isActive` is true. */
+const MessageList = ({
+  conversationId,
+  rows,
+  status,
+  listRef,
+  highlightedId,
+  isActive,
+  ...props
+}) => {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const [visibleKeys, setVisibleKeys] = useState([]);
+  const [isNearLatest, setIsNearLatest] = useState(true);
+  const oldestKey = rows.findLast(({ type }) => type === 'message')?.key;
+  const isNearOldest = rows.slice(-PREFETCH_ROW_COUNT).some(({ key }) => visibleKeys.includes(key));
+  const newestOutboxKey = rows[0].type === 'outbox' ? rows[0].key : null;
+
+  const scrollToLatest = useCallback(
+    () => listRef.current.scrollToOffset({ offset: 0 }),
+    [listRef],
+  );
+
+  useEffect(() => {
+    if (isNearOldest && status.isLive) {
+      dispatch(olderMessagesRequested({ conversationId }));
+    }
+  }, [conversationId, dispatch, isNearOldest, oldestKey, status.isLive]);
+
+  useEffect(() => {
+    if (newestOutboxKey) {
+      scrollToLatest();
+    }
+  }, [newestOutboxKey, scrollToLatest]);
+
+  const handleViewableItemsChanged = useCallback(
+    ({ viewableItems }) => setVisibleKeys(viewableItems.map(({ key }) => key)),
+    [],
+  );
+
+  const renderRow = ({ item: row }) => {
+    switch (row.type) {
+      case 'day':
+        return <DaySeparator day={row.day} />;
+      case 'unread':
+        return <UnreadDivider count={row.count} />;
+      case 'outbox':
+        return (
+          <View style={styles.outboxRow}>
+            <OutboxBubble conversationId={conversationId} messageId={row.key} />
+          </View>
+        );
+      default:
+        return (
+          <MessageRow
+            message={row.message}
+            isFirstInRun={row.isFirstInRun}
+            isLastInRun={row.isLastInRun}
+            isShown={isActive && visibleKeys.includes(row.key)}
+            isHighlighted={row.key === highlightedId}
+          />
+        );
+    }
+  };
+
+  return (
+    <>
+      <FlatList
+        ref={listRef}
+        role="group"
+        aria-label={t('conversation.messages')}
+        inverted
+        data={rows}
+        renderItem={renderRow}
+        ListFooterComponent={
+          status.hasOlderMessages ? <OlderMessagesIndicator canLoad={!status.error} /> : null
+        }
+        contentContainerStyle={styles.content}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={SCROLL_ANCHOR}
+        windowSize={11}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={handleViewableItemsChanged}
+        onScroll={({ nativeEvent }) =>
+          setIsNearLatest(nativeEvent.contentOffset.y < NEAR_LATEST_OFFSET)
+        }
+        {...props}
+      />
+      {isActive && (
+        <UnlockedPill
+          conversationId={conversationId}
+          visibleMessages={rows
+            .filter(({ type, key }) => type === 'message' && visibleKeys.includes(key))
+            .map(({ message }) => message)}
+        />
+      )}
+      {!isNearLatest && (
+        <ScrollToLatestButton conversationId={conversationId} onPress={scrollToLatest} />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  // The list is inverted, so its bottom padding is at the top of the screen.
+  content: { paddingBottom: 8 },
+  outboxRow: {
+    alignSelf: 'flex-end',
+    alignItems: 'flex-end',
+    width: MAX_BUBBLE_WIDTH,
+    marginTop: 8,
+    marginEnd: 12,
+  },
+});
+
+export default MessageList;

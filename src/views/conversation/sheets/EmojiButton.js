@@ -1,0 +1,36 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { MIN_TOUCH_TARGET } from '../../../assets/theme';
+import Text from '../../components/Text';
+import Touchable from '../../components/Touchable';
+
+/** Calls `onPress` with its `emoji`. */
+const EmojiButton = ({ emoji, isSelected, onPress }) => {
+  const { colors } = useTheme();
+
+  return (
+    <Touchable
+      accessibilityState={{ selected: isSelected }}
+      onPress={() => onPress(emoji)}
+      style={[styles.button, isSelected && { backgroundColor: colors.primaryContainer }]}>
+      <Text allowFontScaling={false} style={styles.emoji}>
+        {emoji}
+      </Text>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {
+    width: MIN_TOUCH_TARGET,
+    height: MIN_TOUCH_TARGET,
+    borderRadius: MIN_TOUCH_TARGET / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  emoji: { fontSize: 26, lineHeight: 34 },
+});
+
+export default memo(EmojiButton);
