@@ -49,6 +49,21 @@ export const scenes = {
     await page.getByText(t('chats.markAsRead')).waitFor();
   },
 
+  banner: async ({ openPhone }) => {
+    const [user, sender] = await Promise.all([
+      arrangeAccount(),
+      arrangeProfile({ displayName: 'Ana' }),
+    ]);
+    const conversationId = await arrangeFriendship(user, sender);
+    const { page } = await openPhone({ user });
+    await page.getByText('Ana').waitFor();
+    await arrangeMessage({ conversationId, sender, text: 'Hi' });
+    // The banner hides after 4 s unless it is held.
+    await page.getByRole('button', { name: /Ana.*Ana.*—/ }).hover();
+    await page.mouse.down();
+    await page.mouse.move(195, 140, { steps: 4 });
+  },
+
   newChat: async ({ openPhone, t }) => {
     const phone = await openSampleChats(openPhone);
     await openNewChat(phone, t);

@@ -81,9 +81,16 @@ export const selectChatRows = createSelector(
       .sort((first, second) => second.activityAt - first.activityAt),
 );
 
-/** The receipts of the incoming messages that unlock soonest after `nowMs`. */
+const isSameUnlock = (first, second) =>
+  first.conversationId === second?.conversationId && first.unlockAt === second.unlockAt;
+
+/** The first receipt of each of the soonest unlocks after `nowMs`. */
 export const selectUpcomingUnlocks = createSelector(
   [selectIncomingReceipts, selectNowMs],
   (receipts, nowMs) =>
-    receipts.filter(({ unlockAt }) => unlockAt > nowMs).slice(0, MAX_UPCOMING_UNLOCK_COUNT),
+    receipts
+      .filter(
+        (receipt, index) => receipt.unlockAt > nowMs && !isSameUnlock(receipt, receipts[index - 1]),
+      )
+      .slice(0, MAX_UPCOMING_UNLOCK_COUNT),
 );

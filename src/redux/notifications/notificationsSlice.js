@@ -10,6 +10,11 @@ export const notificationsSlice = createSlice({
     bannerRequested: (state, { payload: notification }) => {
       state.banner = notification;
     },
+    bannerDismissed: (state, { payload: id }) => {
+      if (state.banner?.id === id) {
+        state.banner = null;
+      }
+    },
   },
   selectors: {
     selectPermissionStatus: state => state.permissionStatus,
@@ -18,6 +23,6 @@ export const notificationsSlice = createSlice({
   },
 });
 
-export const { permissionsChecked, bannerRequested } = notificationsSlice.actions;
+export const { permissionsChecked, bannerRequested, bannerDismissed } = notificationsSlice.actions;
 export const { selectPermissionStatus, selectExactAlarmStatus, selectBanner } =
   notificationsSlice.selectors;

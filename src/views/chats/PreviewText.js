@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import Text from '../components/Text';
 
 const TEXT_PROPS_BY_TONE = {
@@ -7,10 +9,16 @@ const TEXT_PROPS_BY_TONE = {
   error: { variant: 'secondary', color: 'error' },
 };
 
-const PreviewText = ({ tone = 'plain', children }) => (
-  <Text {...TEXT_PROPS_BY_TONE[tone]} numberOfLines={1} isUserText>
-    {children}
-  </Text>
-);
+const LARGE_FONT_SCALE = 1.3;
+
+const PreviewText = ({ tone = 'plain', children }) => {
+  const lineCount = useWindowDimensions().fontScale > LARGE_FONT_SCALE ? 2 : 1;
+
+  return (
+    <Text {...TEXT_PROPS_BY_TONE[tone]} numberOfLines={lineCount} isUserText>
+      {children}
+    </Text>
+  );
+};
 
 export default PreviewText;

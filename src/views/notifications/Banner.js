@@ -19,7 +19,6 @@ const Banner = ({ title, description, type }) => {
 
   return (
     <View
-      role="alert"
       style={[
         styles.banner,
         {
