@@ -25,11 +25,10 @@ const writeConfiguration = (stateDirectory, ports) => {
   }
   emulators.firestore.websocketPort = ports.firestoreWebSocket;
 
-  // The CLI refuses paths outside the directory of its configuration file.
-  fs.symlinkSync(resolveFromRoot(base.functions.source), path.join(stateDirectory, 'functions'));
+  const functionsSource = path.relative(stateDirectory, resolveFromRoot(base.functions.source));
   writeJson(path.join(stateDirectory, 'firebase.json'), {
     firestore: { rules: resolveFromRoot(base.firestore.rules) },
-    functions: { ...base.functions, source: 'functions' },
+    functions: { ...base.functions, source: functionsSource },
     emulators,
   });
   writeJson(path.join(stateDirectory, 'configstore', 'firebase-tools.json'), {
