@@ -1,8 +1,6 @@
 import { createRefusal } from '../callables/createRefusal.js';
+import { requireMembership } from '../messages/messageAccess.js';
 import { ERROR_REASONS } from '../shared/errorReasons.js';
-
-export const isMember = (conversation, userId) =>
-  conversation.exists && conversation.get('memberIds').includes(userId);
 
 export const assertGroup = conversation => {
   if (conversation.get('type') !== 'group') {
@@ -15,13 +13,7 @@ export const assertGroup = conversation => {
 };
 
 export const assertGroupAdmin = (conversation, userId) => {
-  if (!isMember(conversation, userId)) {
-    throw createRefusal(
-      'permission-denied',
-      ERROR_REASONS.notMember,
-      `the caller is not a member of conversation ${conversation.id}`,
-    );
-  }
+  requireMembership(conversation, userId);
   assertGroup(conversation);
   if (conversation.get('adminId') !== userId) {
     throw createRefusal(

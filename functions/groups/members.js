@@ -8,7 +8,7 @@ import { getConversationRef, getFriendshipRef, getUserRef } from '../firestore/r
 import { assertFriends } from '../friends/friendships.js';
 import { ERROR_REASONS } from '../shared/errorReasons.js';
 import { MAX_GROUP_MEMBER_COUNT } from '../shared/limits.js';
-import { assertGroup, assertGroupAdmin, isMember } from './groupChecks.js';
+import { assertGroup, assertGroupAdmin } from './groupChecks.js';
 
 export const addMember = ({ clock }, { userId: adminId, input: { conversationId, userId } }) =>
   getFirestore().runTransaction(async transaction => {
@@ -70,7 +70,7 @@ const endMembership = async (clock, { conversationId, userId }, authorize) => {
   await getFirestore().runTransaction(async transaction => {
     const group = await transaction.get(groupRef);
     authorize?.(group);
-    if (isMember(group, userId)) {
+    if (group.get('memberIds')?.includes(userId)) {
       assertGroup(group);
       writeMemberRemoval(transaction, group, userId, Timestamp.fromMillis(clock.now()));
     }
