@@ -1,0 +1,36 @@
+import { arrangeAccount, arrangeFriendship, arrangeMessage } from '../../support/arrange.js';
+
+export const MINUTE_MS = 60 * 1000;
+
+/** Two friends, Ana and Mira, and their empty chat. */
+export const arrangeChat = async () => {
+  const [ana, mira] = await Promise.all([
+    arrangeAccount({ displayName: 'Ana', emoji: '🦊' }),
+    arrangeAccount({ displayName: 'Mira', emoji: '🦉' }),
+  ]);
+  return { ana, mira, conversationId: await arrangeFriendship(ana, mira) };
+};
+
+/** A message that was sent `ageMin` minutes ago and unlocked 5 minutes later, opened by default. */
+export const arrangePastMessage = ({ ageMin = 10, ...message }) => {
+  const createdAt = Date.now() - ageMin * MINUTE_MS;
+  return arrangeMessage({
+    createdAt,
+    unlockAt: createdAt + 5 * MINUTE_MS,
+    isOpened: true,
+    ...message,
+  });
+};
+
+/** Opened messages "Note 1" to "Note <count>", oldest first, an hour ago. Resolves to their ids. */
+export const arrangeNotes = ({ count, ...message }) =>
+  Promise.all(
+    Array.from({ length: count }, (_value, index) =>
+      arrangePastMessage({ ...message, text: `Note ${index + 1}`, ageMin: 60 + count - index }),
+    ),
+  );
+
+/** Taps the row of Chats that is named `name`. "Unlocking next" cards come before the rows. */
+export const openChat = (page, name) => page.getByText(name).last().click();
+
+export const longPress = locator => locator.click({ delay: 700 });
