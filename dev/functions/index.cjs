@@ -8,5 +8,5 @@ initializeApp();
 
 module.exports = {
   ...createFunctions(createDevDependencies(getPorts())),
-  ...(process.env.TILLTHEN_BENCHMARK && require('../../bench/server/baselineFunctions.js')),
+  ...require('../../bench/server/baselineFunctions.js'),
 };

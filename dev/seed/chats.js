@@ -40,7 +40,7 @@ export const SEED_CHATS = [
     ],
   },
   {
-    name: 'Mum turns 60',
+    name: '🎂 Mum turns 60',
     members: ['tomas', 'mira', 'priya'],
     messages: [
       {
@@ -91,7 +91,7 @@ export const SEED_CHATS = [
     ],
   },
   {
-    name: 'Cup final',
+    name: '⚽ Cup final',
     members: ['mira', 'ana_m', 'yusuf', 'tomas', 'lea'],
     messages: [
       {
