@@ -6,7 +6,7 @@ import Icon from './Icon';
 import Text from './Text';
 
 /** The outcome of a form's request, or nothing without a `text`. */
-const FormMessage = ({ text, isSuccess }) => {
+const FormMessage = ({ text, isSuccess, isOnBrand }) => {
   useEffect(() => {
     if (text) {
       AccessibilityInfo.announceForAccessibility(text);
@@ -16,12 +16,20 @@ const FormMessage = ({ text, isSuccess }) => {
   if (!text) {
     return null;
   }
-  const color = isSuccess ? 'success' : 'error';
+  const iconColor = isSuccess ? 'success' : 'error';
 
   return (
-    <Card color="surfaceVariant" style={styles.card}>
-      <Icon name={isSuccess ? 'check-circle' : 'alert-circle'} size={20} color={color} />
-      <Text role="alert" variant="secondary" style={styles.text}>
+    <Card color={isOnBrand ? 'transparent' : 'surfaceVariant'} style={styles.card}>
+      <Icon
+        name={isSuccess ? 'check-circle' : 'alert-circle'}
+        size={20}
+        color={isOnBrand ? 'onBrand' : iconColor}
+      />
+      <Text
+        role="alert"
+        variant="secondary"
+        color={isOnBrand ? 'onBrand' : 'onSurface'}
+        style={styles.text}>
         {text}
       </Text>
     </Card>
@@ -29,7 +37,13 @@ const FormMessage = ({ text, isSuccess }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: 12, paddingHorizontal: 14, paddingVertical: 12 },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 14,
+    paddingVertical: 12,
+  },
   text: { flex: 1 },
 });
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -12,18 +12,17 @@ import Screen from '../components/Screen';
 import Text from '../components/Text';
 import Touchable from '../components/Touchable';
 import useErrorText from '../hooks/useErrorText';
+import useIsScreenShort from '../hooks/useIsScreenShort';
 import useSubmission from '../hooks/useSubmission';
 import Logo from './Logo';
 import SampleMessage from './SampleMessage';
-
-const COMPACT_SCREEN_HEIGHT = 720;
 
 const OnboardingScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const getErrorText = useErrorText();
   const insets = useSafeAreaInsets();
-  const isCompact = useWindowDimensions().height < COMPACT_SCREEN_HEIGHT;
+  const isCompact = useIsScreenShort();
   const endReason = useSelector(selectSessionEndReason);
   const { submit, isPending, error } = useSubmission(() => dispatch(continueAsGuest()));
   const reason = error?.reason ?? endReason;
@@ -35,7 +34,7 @@ const OnboardingScreen = ({ navigation }) => {
         style={{ marginTop: insets.top }}
         contentContainerStyle={styles.content}>
         <View style={[styles.introduction, isCompact && styles.compactIntroduction]}>
-          <Logo size={isCompact ? 72 : 128} />
+          <Logo size={isCompact ? 64 : 128} />
           <View style={styles.titles}>
             <Text role="heading" variant="display" color="onBrand" maxFontSizeMultiplier={1.3}>
               {t('onboarding.appName')}
@@ -47,7 +46,7 @@ const OnboardingScreen = ({ navigation }) => {
           {!(isCompact && reason) && <SampleMessage />}
         </View>
         <View style={styles.actions}>
-          <FormMessage text={reason && getErrorText({ reason })} />
+          <FormMessage isOnBrand text={reason && getErrorText({ reason })} />
           <Button
             variant="onBrand"
             label={t(error ? 'common.tryAgain' : 'onboarding.continueAsGuest')}
@@ -80,7 +79,7 @@ const styles = StyleSheet.create({
     gap: 32,
     paddingVertical: 24,
   },
-  compactIntroduction: { gap: 12, paddingTop: 8, paddingBottom: 20 },
+  compactIntroduction: { gap: 16, paddingTop: 4, paddingBottom: 20 },
   titles: { alignItems: 'center', gap: 4 },
   tagline: { fontSize: 18, lineHeight: 26, textAlign: 'center' },
   actions: { gap: 12 },

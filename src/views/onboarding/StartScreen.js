@@ -45,7 +45,7 @@ const LoadStatus = ({ onRetry }) => {
   }
   return (
     <>
-      <FormMessage text={getErrorText({ reason })} />
+      <FormMessage isOnBrand text={getErrorText({ reason })} />
       <Button variant="onBrand" icon="refresh" label={t('common.tryAgain')} onPress={onRetry} />
     </>
   );

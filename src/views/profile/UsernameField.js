@@ -4,7 +4,7 @@ import { ERROR_REASONS } from '../../../functions/shared/errorReasons.js';
 import { formatUsername } from '../../text/bidi';
 import Icon from '../components/Icon';
 import Spinner from '../components/Spinner';
-import TextField from '../components/TextField';
+import IdentifierField from '../components/IdentifierField';
 import useErrorText from '../hooks/useErrorText';
 import useLayoutDirection from '../hooks/useLayoutDirection';
 
@@ -25,7 +25,7 @@ const UsernameField = ({ field, status, ...props }) => {
   const isErrorImmediate = reason && reason !== ERROR_REASONS.usernameTooShort;
 
   return (
-    <TextField
+    <IdentifierField
       {...field.inputProps}
       label={t('profile.username')}
       errorText={isErrorImmediate ? getErrorText({ reason }) : field.inputProps.errorText}
@@ -34,11 +34,6 @@ const UsernameField = ({ field, status, ...props }) => {
       })}
       helperColor={status === 'available' ? 'success' : undefined}
       accessory={ACCESSORY_BY_STATUS[status]}
-      autoCapitalize="none"
-      autoComplete="off"
-      autoCorrect={false}
-      spellCheck={false}
-      keyboardType="ascii-capable"
       {...props}
     />
   );

@@ -7,7 +7,7 @@ import { deleteMyData } from '../../redux/session/sessionThunks';
 import { formatUsername } from '../../text/bidi';
 import Dialog from '../components/Dialog';
 import DialogButtons from '../components/DialogButtons';
-import TextField from '../components/TextField';
+import IdentifierField from '../components/IdentifierField';
 import useErrorText from '../hooks/useErrorText';
 import useLayoutDirection from '../hooks/useLayoutDirection';
 import useSubmission from '../hooks/useSubmission';
@@ -22,7 +22,7 @@ const ConfirmationForm = ({ username, onCancel }) => {
 
   return (
     <>
-      <TextField
+      <IdentifierField
         label={t('profile.username')}
         value={text}
         onChangeText={setText}
@@ -30,10 +30,6 @@ const ConfirmationForm = ({ username, onCancel }) => {
           username: formatUsername(username, direction),
         })}
         errorText={error && getErrorText(error)}
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        keyboardType="ascii-capable"
         enterKeyHint="done"
       />
       <DialogButtons

@@ -5,7 +5,7 @@ import { replaceGuest } from '../../redux/session/signInThunks';
 import ConfirmDialog from '../components/ConfirmDialog';
 
 /** Asks a guest before `account`, which already exists, replaces them. */
-const AccountConflictDialog = ({ account, email, onClose }) => {
+const AccountConflictDialog = ({ account, onClose }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
 
@@ -13,7 +13,7 @@ const AccountConflictDialog = ({ account, email, onClose }) => {
     <ConfirmDialog
       isOpen={account !== null}
       title={t('signIn.conflict.title')}
-      description={t('signIn.conflict.description', { email })}
+      description={t('signIn.conflict.description')}
       confirmLabel={t('signIn.conflict.confirm')}
       cancelLabel={t('signIn.useAnotherAddress')}
       onConfirm={() => dispatch(replaceGuest(account))}

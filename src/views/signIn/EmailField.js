@@ -1,22 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
-import TextField from '../components/TextField';
+import IdentifierField from '../components/IdentifierField';
 
 /** `field` comes from `useFormField`. */
 const EmailField = ({ field, ...props }) => {
   const { t } = useTranslation();
 
   return (
-    <TextField
+    <IdentifierField
       {...field.inputProps}
       label={t('signIn.email')}
-      inputMode="email"
-      autoCapitalize="none"
+      keyboardType="email-address"
       autoComplete="email"
       // iOS pairs a saved password only with a field of the type `username`.
       textContentType="username"
-      autoCorrect={false}
-      spellCheck={false}
       {...props}
     />
   );

@@ -64,11 +64,7 @@ const SignInScreen = ({ navigation }) => {
   return (
     <Screen>
       <Step email={email} onChangeStep={setStepName} onConflict={setConflictingAccount} />
-      <AccountConflictDialog
-        account={conflictingAccount}
-        email={email.value}
-        onClose={closeConflict}
-      />
+      <AccountConflictDialog account={conflictingAccount} onClose={closeConflict} />
     </Screen>
   );
 };

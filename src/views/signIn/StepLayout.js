@@ -4,23 +4,31 @@ import Header from '../components/Header';
 import Icon from '../components/Icon';
 import ProgressRing from '../components/ProgressRing';
 import Text from '../components/Text';
+import useIsScreenShort from '../hooks/useIsScreenShort';
 
-const StepLayout = ({ title, icon, description, children }) => (
-  <>
-    <Header title={title} hasBackButton />
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <View style={styles.introduction}>
-        <ProgressRing progress={0.75} size={72} color="primary">
-          <Icon name={icon} size={32} color="primary" />
-        </ProgressRing>
-        <Text color="onSurfaceVariant" style={styles.description}>
-          {description}
-        </Text>
-      </View>
-      {children}
-    </ScrollView>
-  </>
-);
+const StepLayout = ({ title, icon, description, children }) => {
+  // On a short screen the icon would push the fields under the keyboard.
+  const hasIcon = !useIsScreenShort();
+
+  return (
+    <>
+      <Header title={title} hasBackButton />
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <View style={styles.introduction}>
+          {hasIcon && (
+            <ProgressRing progress={0.75} size={72} color="primary">
+              <Icon name={icon} size={32} color="primary" />
+            </ProgressRing>
+          )}
+          <Text color="onSurfaceVariant" style={styles.description}>
+            {description}
+          </Text>
+        </View>
+        {children}
+      </ScrollView>
+    </>
+  );
+};
 
 const styles = StyleSheet.create({
   content: { gap: 12, padding: 16 },
