@@ -4,7 +4,13 @@ import { createServer } from 'node:net';
 import path from 'node:path';
 import { HOST } from '../ports.js';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first: it opens a browser context with a quarter of the CPU time.
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 const findCommand = command =>
   process.env.PATH.split(path.delimiter)
