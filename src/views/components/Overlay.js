@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, BackHandler, Easing, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { Portal, useTheme } from 'react-native-paper';
@@ -20,7 +21,8 @@ const Overlay = ({ isOpen, label, onClose, contentStyle, renderContent }) => {
   const { colors } = useTheme();
   const [progress] = useState(() => new Animated.Value(0));
   const [isMounted, setIsMounted] = useState(isOpen);
-  const handleBackPress = useEffectEvent(() => {
+  const screenNavigation = useContext(NavigationContext);
+  const requestClose = useEffectEvent(() => {
     onClose();
     return true;
   });
@@ -32,9 +34,14 @@ const Overlay = ({ isOpen, label, onClose, contentStyle, renderContent }) => {
     }
     Keyboard.dismiss();
     setIsMounted(true);
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, [isOpen]);
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => requestClose());
+    // A tapped notification can navigate away from the screen that opened this overlay.
+    const removeBlurListener = screenNavigation?.addListener('blur', () => requestClose());
+    return () => {
+      subscription.remove();
+      removeBlurListener?.();
+    };
+  }, [isOpen, screenNavigation]);
 
   useEffect(() => {
     if (isMounted) {
