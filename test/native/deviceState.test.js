@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState, I18nManager } from 'react-native';
 import { getLocales } from 'react-native-localize';
@@ -81,6 +82,18 @@ describe('layoutDirection', () => {
 });
 
 describe('storage', () => {
+  test('a slow write does not overwrite a later one', async () => {
+    const { setItem } = AsyncStorage;
+    jest.spyOn(AsyncStorage, 'setItem').mockImplementationOnce(async (key, value) => {
+      await new Promise(setImmediate);
+      await setItem(key, value);
+    });
+
+    await Promise.all([storage.setItem('draft', 'Hel'), storage.setItem('draft', 'Hello')]);
+
+    expect(await storage.getItem('draft')).toBe('Hello');
+  });
+
   test('getMany returns null for a removed key', async () => {
     await storage.setItem('draft', 'Hello');
     await storage.setItem('outbox', '[]');
