@@ -32,3 +32,8 @@ body > div[style*='safe-area-inset-top'] {
     padding: 20px 0 0 !important;
   }
 }
+
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
