@@ -39,11 +39,15 @@ export const persistDrafts =
     let isStopped = false;
     let savedDrafts = {};
 
-    const saveChangedDrafts = drafts => {
-      Object.keys(drafts)
-        .filter(conversationId => drafts[conversationId] !== savedDrafts[conversationId])
-        .forEach(conversationId => dispatch(saveDraft(conversationId)));
+    const saveChangedDrafts = async drafts => {
+      const changedIds = Object.keys(drafts).filter(id => drafts[id] !== savedDrafts[id]);
       savedDrafts = drafts;
+      try {
+        await Promise.all(changedIds.map(id => dispatch(saveDraft(id))));
+      } catch {
+        // The drafts are still in memory, and the next change writes them all again.
+        savedDrafts = {};
+      }
     };
 
     readDrafts(services, selectUserId(getState())).then(storedDrafts => {
