@@ -6,11 +6,13 @@ import { reportCommentSchema } from '../../../functions/shared/schemas/fields.js
 import { REPORT_CATEGORIES } from '../../../functions/shared/schemas/reports.js';
 import { validateInput } from '../../../functions/shared/validateInput.js';
 import Button from '../components/Button';
+import FormMessage from '../components/FormMessage';
 import Icon from '../components/Icon';
 import MenuRow from '../components/MenuRow';
 import Text from '../components/Text';
 import TextField from '../components/TextField';
 import useErrorText from '../hooks/useErrorText';
+import useSubmission from '../hooks/useSubmission';
 
 const EMPTY_VALUES = { category: null, comment: '' };
 
@@ -33,6 +35,7 @@ const ReportForm = ({ description, initialValues = EMPTY_VALUES, onChange, onSub
   const { t } = useTranslation();
   const getErrorText = useErrorText();
   const [values, setValues] = useState(initialValues);
+  const { submit, error } = useSubmission(onSubmit);
   const comment = validateInput(reportCommentSchema, values.comment);
 
   const updateValues = changes => {
@@ -65,10 +68,11 @@ const ReportForm = ({ description, initialValues = EMPTY_VALUES, onChange, onSub
           multiline
           style={styles.comment}
         />
+        <FormMessage text={error && getErrorText(error)} />
         <Button
           label={t('friends.report.send')}
           disabled={!values.category || Boolean(comment.reason)}
-          onPress={() => onSubmit({ category: values.category, comment: comment.value })}
+          onPress={() => submit({ category: values.category, comment: comment.value })}
         />
       </View>
     </>

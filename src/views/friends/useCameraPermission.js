@@ -1,35 +1,18 @@
-import { useCallback, useEffect, useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useEffect, useRef } from 'react';
 
-import { useServices } from '../../AppContext';
-import { selectIsForeground } from '../../redux/connection/connectionSlice';
+import usePermission from '../hooks/usePermission';
 
-/**
- * Asks for the camera on first use, and checks again when the app returns from Settings.
- * `status` is null until the first check has finished.
- */
+/** Like `usePermission`, and it asks by itself the first time that the camera is needed. */
 const useCameraPermission = () => {
-  const { permissions } = useServices();
-  const isForeground = useSelector(selectIsForeground);
-  const [status, setStatus] = useState(null);
-  const isStatusKnown = status !== null;
-
-  const request = useCallback(
-    async () => setStatus(await permissions.request('camera')),
-    [permissions],
-  );
+  const { status, request } = usePermission('camera');
+  const hasRequested = useRef(false);
 
   useEffect(() => {
-    permissions
-      .check('camera')
-      .then(initialStatus => (initialStatus === 'notAsked' ? request() : setStatus(initialStatus)));
-  }, [permissions, request]);
-
-  useEffect(() => {
-    if (isForeground && isStatusKnown) {
-      permissions.check('camera').then(setStatus);
+    if (status === 'notAsked' && !hasRequested.current) {
+      hasRequested.current = true;
+      request();
     }
-  }, [isForeground, isStatusKnown, permissions]);
+  }, [request, status]);
 
   return { status, request };
 };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { groupNameSchema } from '../../../functions/shared/schemas/fields.js';
 import { selectFriendIds, selectFriendshipsCollection } from '../../redux/friends/friendshipsSlice';
 import { createGroup } from '../../redux/groups/groupThunks';
 import Avatar from '../components/Avatar';
@@ -11,12 +12,12 @@ import Header from '../components/Header';
 import OfflineNotice from '../components/OfflineNotice';
 import Screen from '../components/Screen';
 import SyncedContent from '../components/SyncedContent';
-import TextField from '../components/TextField';
 import AddFriendPrompt from '../friends/AddFriendPrompt';
 import useConversationIdentity from '../hooks/useConversationIdentity';
+import useFormField from '../hooks/useFormField';
 import useOpenConversation from '../hooks/useOpenConversation';
+import GroupNameField from './GroupNameField';
 import MemberPicker from './MemberPicker';
-import useGroupNameField from './useGroupNameField';
 import useMemberSelection from './useMemberSelection';
 
 const CREATOR_COUNT = 1;
@@ -27,13 +28,12 @@ const NewGroupForm = ({ friendIds }) => {
   const openConversation = useOpenConversation();
   const listRef = useRef(null);
   const selection = useMemberSelection(friendIds, CREATOR_COUNT);
-  const { fieldProps, validateName } = useGroupNameField();
-  const { avatar } = useConversationIdentity({ type: 'group', name: fieldProps.value.trim() });
+  const nameField = useFormField(groupNameSchema);
+  const { avatar } = useConversationIdentity({ type: 'group', name: nameField.text.trim() });
 
   const submit = async () => {
-    const name = validateName();
-    if (name) {
-      openConversation(await dispatch(createGroup(name, selection.selectedIds)));
+    if (nameField.validate()) {
+      openConversation(await dispatch(createGroup(nameField.value, selection.selectedIds)));
     } else {
       listRef.current.scrollToOffset({ offset: 0 });
     }
@@ -48,13 +48,13 @@ const NewGroupForm = ({ friendIds }) => {
           <View style={styles.nameRow}>
             <Avatar size={58} {...avatar} />
             <View style={styles.nameField}>
-              <TextField {...fieldProps} />
+              <GroupNameField {...nameField.inputProps} />
             </View>
           </View>
         }
         submitAction={{ label: t('groups.create.submit'), onPress: submit }}
       />
-      <DiscardGuard hasChanges={fieldProps.value !== '' || selection.selectedIds.length > 0} />
+      <DiscardGuard hasChanges={nameField.text !== '' || selection.selectedIds.length > 0} />
     </>
   );
 };

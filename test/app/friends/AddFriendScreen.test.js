@@ -6,6 +6,8 @@ import { ANA, createFriendship, MIRA, YUSUF } from '../support/exampleData';
 import { createRefusingCaller, pressButton, typeInto } from '../support/interactions';
 import { renderSocialScreen } from '../support/renderSocialScreen';
 
+jest.useFakeTimers();
+
 const passDebounceInterval = () => act(() => jest.advanceTimersByTimeAsync(SEARCH_DEBOUNCE_MS));
 
 const searchFor = text => {
@@ -14,9 +16,6 @@ const searchFor = text => {
 };
 
 const createCallerFinding = (...users) => jest.fn().mockResolvedValue({ users });
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 test('normalizes the typed username', async () => {
   const callFunction = createCallerFinding();

@@ -8,6 +8,8 @@ import { ANA, createFriendship, MIRA } from '../support/exampleData';
 import { createRefusingCaller, pressButton } from '../support/interactions';
 import { renderInApp } from '../support/renderInApp';
 
+jest.useFakeTimers();
+
 jest.mock('../../../src/firebase/profiles', () => ({ subscribeToProfile: () => () => {} }));
 
 const FRIENDS_WITH_ANA = { friendships: [createFriendship(MIRA, ANA)] };
@@ -33,8 +35,6 @@ const renderSheet = async (userId, options) => {
 };
 
 const listActionNames = () => ACTION_NAMES.filter(name => screen.queryByRole('button', { name }));
-
-afterEach(() => jest.useRealTimers());
 
 test.each([
   ['a friend', FRIENDS_WITH_ANA, ['Message', 'Unfriend', 'Block', 'Report']],
@@ -103,7 +103,6 @@ test('explains that an unknown profile needs a connection', async () => {
 });
 
 test('offers a retry when the profile does not load within the timeout', async () => {
-  jest.useFakeTimers();
   await renderSheet('unknown');
 
   await act(() => jest.advanceTimersByTimeAsync(PROFILE_TIMEOUT_MS));

@@ -1,10 +1,12 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import ReportSheet from '../../../src/views/friends/ReportSheet';
 import { createTestContext } from '../support/createTestContext';
 import { ANA, YUSUF } from '../support/exampleData';
 import { createRefusingCaller, pressButton, pressByRole, typeInto } from '../support/interactions';
 import { renderInApp } from '../support/renderInApp';
+
+jest.useFakeTimers();
 
 const COMMENT_LABEL = 'Comment (optional)';
 const USER_TARGET = { userId: ANA.id };
@@ -21,9 +23,7 @@ const renderSheet = async (target, options) => {
 
 const reopenSheet = async target => {
   screen.rerender(<ReportSheet target={null} onClose={jest.fn()} />);
-  await waitFor(() =>
-    expect(screen.queryByLabelText(COMMENT_LABEL, { includeHiddenElements: true })).toBeNull(),
-  );
+  await act(() => jest.runOnlyPendingTimersAsync());
   screen.rerender(<ReportSheet target={target} onClose={jest.fn()} />);
   await screen.findByLabelText(COMMENT_LABEL);
 };

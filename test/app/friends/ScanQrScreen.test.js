@@ -7,6 +7,8 @@ import { ANA, createFriendship, MIRA, YUSUF } from '../support/exampleData';
 import { pressButton } from '../support/interactions';
 import { renderSocialScreen } from '../support/renderSocialScreen';
 
+jest.useFakeTimers();
+
 const renderScanner = async ({ status = 'granted', requestResult, ...options } = {}) => {
   const services = createFakeServices();
   services.permissions.setStatus('camera', status);
@@ -18,8 +20,6 @@ const renderScanner = async ({ status = 'granted', requestResult, ...options } =
     setForeground: isForeground => act(async () => store.dispatch(appStateChanged(isForeground))),
   };
 };
-
-afterEach(() => jest.useRealTimers());
 
 describe('camera permission', () => {
   test('is requested on first use', async () => {
@@ -107,7 +107,6 @@ test.each([
 });
 
 test('does not reopen a closed profile while its code stays in view', async () => {
-  jest.useFakeTimers();
   const { scanCode } = await renderScanner();
   await scanCode(buildProfileLink(ANA));
   fireEvent(await screen.findByLabelText('Profile'), 'accessibilityEscape');

@@ -1,0 +1,100 @@
+import {
+  arrangeAccount,
+  arrangeFriendship,
+  arrangeGroup,
+  arrangeProfile,
+} from '../../../test/support/arrange.js';
+import { SEED_PROFILES } from '../../seed/accounts.js';
+
+const GROUP_NAME = 'Cup final';
+const LONG_GROUP_NAME = 'The Thursday night predictions league';
+
+const arrangeMiraWithFriends = async friendCount => {
+  const mira = await arrangeAccount(SEED_PROFILES[0]);
+  const friends = await Promise.all(
+    SEED_PROFILES.slice(1, friendCount + 1).map(profile => arrangeProfile(profile)),
+  );
+  await Promise.all(friends.map(friend => arrangeFriendship(mira, friend)));
+  return { mira, friends };
+};
+
+const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
+
+const openNewGroup = async ({ openPhone, t }, friendCount = 6) => {
+  const { mira } = await arrangeMiraWithFriends(friendCount);
+  const { page } = await openPhone({ user: mira });
+  await pressButton(page, t('chats.newChat'));
+  await pressButton(page, t('chats.newGroup'));
+  return page;
+};
+
+const fillNewGroup = async (context, name) => {
+  const page = await openNewGroup(context);
+  await page.getByLabel(context.t('groups.name.label')).fill(name);
+  await page.getByRole('checkbox', { name: 'Ana' }).click();
+  await page.getByRole('checkbox', { name: 'Léa' }).click();
+  return page;
+};
+
+/** Mira has four friends, of whom `friendMemberCount` are members. */
+const openGroupInfo = async (
+  { openPhone, t },
+  { name = GROUP_NAME, friendMemberCount = 2, otherMemberCount = 0, isAdmin = true } = {},
+) => {
+  const { mira, friends } = await arrangeMiraWithFriends(4);
+  const otherMembers = await Promise.all(
+    Array.from({ length: otherMemberCount }, (_, index) =>
+      arrangeProfile(SEED_PROFILES[5 + (index % 6)]),
+    ),
+  );
+  const users = [...friends.slice(0, friendMemberCount), ...otherMembers];
+  const [admin, ...members] = isAdmin ? [mira, ...users] : [...users, mira];
+  await arrangeGroup({ admin, members, name: `⚽ ${name}` });
+
+  const phone = await openPhone({ user: mira });
+  await pressButton(phone.page, name);
+  await pressButton(phone.page, t('conversation.menu.groupInfo'));
+  await phone.page.getByText('@ana_m').waitFor();
+  return phone;
+};
+
+const createInfoActionScene = (getButtonName, options) => async context => {
+  const { page } = await openGroupInfo(context, options);
+  await pressButton(page, getButtonName(context.t));
+  return page;
+};
+
+const createAddMembersScene = options => createInfoActionScene(t => t('groups.add.title'), options);
+
+export const scenes = {
+  create: context => fillNewGroup(context, `⚽ ${GROUP_NAME}`),
+  createWithoutName: async context => {
+    const page = await fillNewGroup(context, '');
+    await pressButton(page, context.t('groups.create.submit'));
+    await page.getByText(context.t('errors.groupNameEmpty')).waitFor();
+  },
+  createNoMatches: async context => {
+    const page = await openNewGroup(context);
+    await page.getByLabel(context.t('groups.name.label')).waitFor();
+    await page.getByRole('searchbox').last().fill('Zoë');
+  },
+  createDiscard: async context => {
+    const page = await fillNewGroup(context, GROUP_NAME);
+    await pressButton(page, context.t('common.back'));
+  },
+
+  info: openGroupInfo,
+  infoAsMember: context => openGroupInfo(context, { name: LONG_GROUP_NAME, isAdmin: false }),
+  infoOffline: async context => (await openGroupInfo(context)).setOnline(false),
+  rename: createInfoActionScene(t => t('groups.rename')),
+  confirmLeave: createInfoActionScene(t => t('groups.leave.label')),
+  confirmRemove: createInfoActionScene(t => t('groups.remove.label', { name: 'Ana' })),
+
+  addMembers: createAddMembersScene(),
+  addMembersEmpty: createAddMembersScene({ friendMemberCount: 4 }),
+  addMembersFull: async context => {
+    const page = await createAddMembersScene({ otherMemberCount: 47 })(context);
+    await page.getByRole('checkbox').first().click();
+    await page.getByText(context.t('errors.groupFull')).waitFor();
+  },
+};
