@@ -21,10 +21,10 @@ const DiscardGuard = ({ hasChanges }) => {
   return (
     <ConfirmDialog
       isOpen={pendingAction !== null}
-      title={t('groups.discard.title')}
-      description={t('groups.discard.description')}
-      confirmLabel={t('groups.discard.confirm')}
-      cancelLabel={t('groups.discard.cancel')}
+      title={t('common.discard.title')}
+      description={t('common.discard.description')}
+      confirmLabel={t('common.discard.confirm')}
+      cancelLabel={t('common.discard.cancel')}
       onConfirm={() => navigation.dispatch(pendingAction)}
       onClose={() => setPendingAction(null)}
     />

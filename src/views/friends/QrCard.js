@@ -20,7 +20,7 @@ const QrCard = ({ profile }) => {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const direction = useLayoutDirection();
-  const codeSize = Math.floor(Math.min(MAX_CODE_SIZE, width * 0.66, height * 0.33));
+  const codeSize = Math.floor(Math.min(MAX_CODE_SIZE, width * 0.66, height * 0.28));
 
   return (
     <ThemeProvider theme={lightTheme}>
@@ -40,6 +40,7 @@ const QrCard = ({ profile }) => {
           <QRCode
             value={buildProfileLink(profile)}
             size={codeSize}
+            ecl="L"
             color={qrForeground}
             backgroundColor={qrBackground}
           />
