@@ -20,7 +20,7 @@ export default defineConfig({
     command: `npx vite build ${VITE_OPTIONS} && npx vite preview ${VITE_OPTIONS}`,
     env: { TILLTHEN_PORT_OFFSET: String(TEST_PORT_OFFSET) },
     url: getLoopbackUrl(ports.preview),
-    timeout: 180000,
+    timeout: 300000,
   },
   use: {
     baseURL: getLoopbackUrl(ports.preview),

@@ -7,7 +7,7 @@ import { getCliEnvironment } from './environment.js';
 import { getStateDirectory, resolveFromRoot, ROOT_DIRECTORY } from './paths.js';
 import { shutDownWithError, trackProcess } from './shutdown.js';
 
-const START_TIMEOUT_MS = 180000;
+const START_TIMEOUT_MS = 300000;
 const READY_PATTERN = /All emulators ready/;
 const LOAD_FAILURE_PATTERN = /Failed to load function definition/;
 
