@@ -14,7 +14,8 @@ const arrangeChat = async (user, displayName) => {
   return { conversationId, messageId };
 };
 
-const getRow = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}`) });
+// A banner, which comes last, also starts with the name.
+const getRow = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}`) }).first();
 
 test('the preview shows no content until the reveal has played', async ({ openPhone }) => {
   const user = await arrangeAccount();

@@ -14,7 +14,7 @@ import { bannerRequested } from './notificationsSlice';
 const STORAGE_NAME = 'announcedEvents';
 const MAX_STORED_KEY_COUNT = 2000;
 
-// An older event happened while the app was closed, and the badges already show it.
+// Badges show an older event, such as one that arrives after a reconnection.
 const MAX_BANNER_AGE_MS = 10 * SECOND_MS;
 
 // A declined friend request can be sent again under the same id, so the time is part of the key.
@@ -39,10 +39,10 @@ export const loadAnnouncedKeys =
 
 /**
  * Announces the events that have occurred and are not in `announcedKeys`, and adds them to it:
- * as a banner in the foreground, and as an OS alert in the background.
+ * as an OS alert in the background, and as a banner if they occurred after `foregroundSinceMs`.
  */
 export const announceEvents =
-  announcedKeys =>
+  (announcedKeys, foregroundSinceMs = 0) =>
   async (dispatch, getState, { services, serverClock, i18n }) => {
     const state = getState();
     const nowMs = serverClock.getNow();
@@ -60,7 +60,7 @@ export const announceEvents =
     const notifications = events
       .filter(event =>
         isForeground
-          ? nowMs - event.occursAt < MAX_BANNER_AGE_MS
+          ? event.occursAt > Math.max(foregroundSinceMs, nowMs - MAX_BANNER_AGE_MS)
           : needsAlert(event, announcedKeys, nowMs),
       )
       .map(event => buildNotification(state, event, { i18n, serverClock }));
@@ -81,9 +81,11 @@ export const announceEvents =
 
 export const watchEvents =
   announcedKeys =>
-  (dispatch, _getState, { ticker }) => {
-    const announce = () => dispatch(announceEvents(announcedKeys));
+  (dispatch, _getState, { serverClock, ticker }) => {
+    let foregroundSinceMs = serverClock.getNow();
+    const announce = () => dispatch(announceEvents(announcedKeys, foregroundSinceMs));
     return combineStopFunctions([
+      dispatch(watchState(selectIsForeground, () => (foregroundSinceMs = serverClock.getNow()))),
       ticker.subscribe(announce),
       dispatch(watchState(selectEvents, announce)),
       dispatch(watchState(selectProfilesById, announce)),
