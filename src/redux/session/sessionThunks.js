@@ -6,6 +6,7 @@ import {
   accountSwitchStarted,
   ownProfileRetried,
   selectIsGuest,
+  selectUserId,
   sessionEnded,
 } from './sessionSlice';
 
@@ -34,9 +35,13 @@ export const endSession =
 
 export const deleteMyData =
   username =>
-  async (dispatch, _getState, { callFunction }) => {
+  async (dispatch, getState, { callFunction }) => {
+    const userId = selectUserId(getState());
     await callFunction('deleteMyData', { username });
-    await dispatch(endSession(ERROR_REASONS.accountDeleted));
+    // `watchAccount` can end the session first, and another may have begun since.
+    if (selectUserId(getState()) === userId) {
+      await dispatch(endSession(ERROR_REASONS.accountDeleted));
+    }
   };
 
 /** Signs out a user who has no profile yet. Such a guest is deleted if the server is reachable. */
