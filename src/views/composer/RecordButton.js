@@ -135,7 +135,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   pressed: { opacity: 0.65 },
-  holding: { transform: [{ scale: 1.3 }] },
+  holding: { transform: [{ scale: 1.2 }] },
 });
 
 export default RecordButton;

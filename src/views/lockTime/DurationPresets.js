@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { HOUR_MS, MINUTE_MS } from '../../time/durations';
@@ -7,11 +7,13 @@ import Text from '../components/Text';
 import Touchable from '../components/Touchable';
 import useTimeFormatter from '../hooks/useTimeFormatter';
 
+const MIN_WIDTH = 48;
 const PRESETS_MS = [5 * MINUTE_MS, HOUR_MS, 12 * HOUR_MS, 24 * HOUR_MS, 48 * HOUR_MS];
 
 const DurationPresets = ({ selectedMs, onSelect }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { formatDuration } = useTimeFormatter();
 
   return (
@@ -26,6 +28,7 @@ const DurationPresets = ({ selectedMs, onSelect }) => {
             onPress={() => onSelect(durationMs)}
             style={[
               styles.preset,
+              { flexBasis: MIN_WIDTH * fontScale },
               isSelected
                 ? { backgroundColor: colors.primaryContainer, borderColor: colors.primary }
                 : { borderColor: colors.outlineVariant },
@@ -44,11 +47,9 @@ const styles = StyleSheet.create({
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   preset: {
     flexGrow: 1,
-    minWidth: 48,
     minHeight: 48,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 4,
     borderWidth: 1,
     borderRadius: 12,
   },

@@ -5,10 +5,13 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { selectIsOnline } from '../../redux/connection/connectionSlice';
 import { loadMedia } from '../../redux/media/mediaThunks';
+import { getBackoffDelayMs } from '../../time/getBackoffDelayMs';
 import Icon from '../components/Icon';
 import Spinner from '../components/Spinner';
 import Text from '../components/Text';
 import Photo from './Photo';
+
+const MAX_AUTOMATIC_RETRY_COUNT = 3;
 
 /** The photo of an unlocked message. Other props go to `Photo`. */
 const PhotoContent = ({ message, isOwn: _isOwn, ...photoProps }) => {
@@ -31,6 +34,14 @@ const PhotoContent = ({ message, isOwn: _isOwn, ...photoProps }) => {
       isCurrent = false;
     };
   }, [dispatch, isOnline, message, retryCount]);
+
+  useEffect(() => {
+    if (!hasFailed || !isOnline || retryCount >= MAX_AUTOMATIC_RETRY_COUNT) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setRetryCount(retryCount + 1), getBackoffDelayMs(retryCount));
+    return () => clearTimeout(timer);
+  }, [hasFailed, isOnline, retryCount]);
 
   if (hasFailed) {
     const text = t(isOnline ? 'media.photoFailed' : 'media.photoOffline');

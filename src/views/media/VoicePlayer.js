@@ -60,6 +60,11 @@ const VoicePlayer = ({ loadUri, durationSec, waveform, isOwn, footer, ...buttonP
         <Text variant="caption" color={secondaryText} style={styles.time}>
           {status === 'stopped' && positionMs === 0 ? duration : position}
         </Text>
+        {footer && (
+          <Text aria-hidden variant="caption" color={secondaryText}>
+            ·
+          </Text>
+        )}
         {footer}
       </View>
     </View>
@@ -75,7 +80,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  caption: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 8 },
+  caption: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 4 },
   time: { fontVariant: ['tabular-nums'] },
 });
 

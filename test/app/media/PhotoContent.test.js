@@ -52,6 +52,14 @@ test('a failed download is retried on a tap', async () => {
   expect(screen.getByRole('button', { name: 'Open photo' })).toBeOnTheScreen();
 });
 
+test('a failed download is retried without a tap', async () => {
+  await renderPhoto({ callFunction: createCallThatFailsOnce() });
+
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(screen.getByRole('button', { name: 'Open photo' })).toBeOnTheScreen();
+});
+
 test('a photo that failed offline loads on reconnection', async () => {
   const callFunction = jest.fn().mockRejectedValue(new Error('Network request failed'));
   const store = await renderPhoto({ callFunction });
