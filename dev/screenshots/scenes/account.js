@@ -1,10 +1,7 @@
+import { fillField, pressButton } from '../../../test/acceptance/support/accountSteps.js';
 import { arrangeAccount, arrangeProfile, createUsername } from '../../../test/support/arrange.js';
 
 const MIRA = { username: 'mira_2', displayName: 'Mira', emoji: '🦉' };
-
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
-
-const fillField = (page, name, text) => page.getByRole('textbox', { name }).fill(text);
 
 const openSettings = async ({ page }, t) => {
   await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
@@ -79,6 +76,14 @@ export const scenes = {
     const page = await openSettings(await openGuestPhone({ profile: MIRA }), t);
     await pressButton(page, MIRA.username);
     await page.getByRole('radiogroup').waitFor();
+  },
+
+  editProfileDiscard: async ({ openGuestPhone, t }) => {
+    const page = await openSettings(await openGuestPhone({ profile: MIRA }), t);
+    await pressButton(page, MIRA.username);
+    await page.getByRole('radio', { name: '🦊' }).click();
+    await pressButton(page, t('common.back'));
+    await page.getByRole('dialog').waitFor();
   },
 
   signIn: openSignIn,

@@ -1,0 +1,116 @@
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { signOutOfAuth } from '../../../src/firebase/auth';
+import ProfileSetupScreen from '../../../src/views/profile/ProfileSetupScreen';
+import { createTestContext } from '../support/createTestContext';
+import { renderScreen } from '../support/renderInApp';
+
+jest.mock('../../../src/firebase/auth');
+
+const renderSetup = () =>
+  renderScreen(
+    ProfileSetupScreen,
+    createTestContext({
+      profiles: [],
+      callFunction: jest.fn().mockResolvedValue({ isAvailable: true }),
+    }),
+  );
+
+const fillField = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+
+const pressButton = name => userEvent.press(screen.getByRole('button', { name }));
+
+const saveProfile = async (username, displayName) => {
+  fillField('Username', username);
+  fillField('Display name', displayName);
+  await pressButton('Save');
+};
+
+const runTimers = () => act(() => jest.runOnlyPendingTimersAsync());
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  signOutOfAuth.mockClear();
+});
+
+test('checks only the username at which typing pauses', async () => {
+  const { callFunction } = renderSetup();
+
+  ['mir', 'mira', ' @Mira_2 '].forEach(text => fillField('Username', text));
+
+  expect(await screen.findByText('@mira_2 is available')).toBeOnTheScreen();
+  expect(callFunction.mock.calls).toEqual([['checkUsername', { username: 'mira_2' }]]);
+});
+
+test('ignores a late answer for an earlier username', async () => {
+  let answerFirstCheck;
+  renderSetup().callFunction.mockReturnValueOnce(
+    new Promise(resolve => (answerFirstCheck = resolve)),
+  );
+  fillField('Username', 'mira');
+  await runTimers();
+  fillField('Username', 'mira_2');
+  await runTimers();
+
+  await act(async () => answerFirstCheck({ isAvailable: false }));
+
+  expect(screen.getByText('@mira_2 is available')).toBeOnTheScreen();
+});
+
+test.each([
+  ['mi', 'Mira', 'Use at least 3 characters.'],
+  ['mira!', 'Mira', 'Use only letters a–z, digits and underscores.'],
+  ['admin', 'Mira', 'This username is reserved.'],
+  ['mira', ' \u200B ', 'Enter the name your friends will see.'],
+  ['mira', '🦉'.repeat(41), 'Use at most 40 characters.'],
+])('refuses the username %j with the name %j', async (username, displayName, expectedText) => {
+  const { callFunction } = renderSetup();
+
+  await saveProfile(username, displayName);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  expect(callFunction).not.toHaveBeenCalledWith('saveProfile', expect.anything());
+});
+
+test('saves the normalized profile with the chosen emoji', async () => {
+  const { callFunction } = renderSetup();
+  await userEvent.press(screen.getByRole('radio', { name: '🦉' }));
+
+  await saveProfile(' @Mira_2 ', ' وقار  (Waqar) ');
+
+  expect(callFunction).toHaveBeenCalledWith('saveProfile', {
+    username: 'mira_2',
+    displayName: 'وقار (Waqar)',
+    emoji: '🦉',
+  });
+});
+
+test('keeps the input when the username is taken between the check and the save', async () => {
+  const { callFunction } = renderSetup();
+  fillField('Username', 'mira_2');
+  await screen.findByText('@mira_2 is available');
+  callFunction.mockRejectedValue({ reason: 'usernameTaken' });
+
+  await saveProfile('mira_2', 'Mira');
+
+  expect(await screen.findByText('Username taken')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Display name')).toHaveDisplayValue('Mira');
+});
+
+test('asks before going back with unsaved input', async () => {
+  renderSetup();
+  fillField('Display name', 'Mira');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  expect(signOutOfAuth).not.toHaveBeenCalled();
+});
+
+test('goes back to Onboarding while the server is unreachable', async () => {
+  renderSetup().callFunction.mockRejectedValue({ reason: 'unreachable' });
+
+  await pressButton('Back');
+
+  await waitFor(() => expect(signOutOfAuth).toHaveBeenCalled());
+});
