@@ -10,10 +10,10 @@ const TEXT_BY_LOCALE = {
     disclaimer: 'If you didn’t ask for a code, you can ignore this email.',
   },
   fr: {
-    subject: 'Votre code de connexion Tillthen',
-    instruction: 'Saisissez ce code dans Tillthen pour vous connecter :',
-    validity: `Il ne sert qu’une fois et expire dans ${LIFETIME_MINUTES} minutes. Ne le communiquez à personne.`,
-    disclaimer: 'Si vous n’avez pas demandé de code, vous pouvez ignorer cet e-mail.',
+    subject: 'Ton code de connexion Tillthen',
+    instruction: 'Saisis ce code dans Tillthen pour te connecter :',
+    validity: `Il ne sert qu’une fois et expire dans ${LIFETIME_MINUTES} minutes. Ne le communique à personne.`,
+    disclaimer: 'Si tu n’as pas demandé de code, tu peux ignorer cet e-mail.',
   },
   es: {
     subject: 'Tu código para iniciar sesión en Tillthen',

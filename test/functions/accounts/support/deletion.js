@@ -1,0 +1,47 @@
+import { adminAuth, adminFirestore } from '../../../support/admin.js';
+import { HOST, ports, PROJECT_ID } from '../../../support/environment.js';
+import { objectStore } from '../../../support/fakes.js';
+import { waitUntil } from '../../../support/waitUntil.js';
+
+export const waitForErasure = targetId =>
+  waitUntil(async () => {
+    const jobs = await adminFirestore
+      .collection('deletionJobs')
+      .where('targetId', '==', targetId)
+      .get();
+    return jobs.docs[0]?.get('erasedAt');
+  });
+
+// The Admin SDK has no query over all collections, but the REST API does.
+const listAllDocuments = async () => {
+  const response = await fetch(
+    `http://${HOST}:${ports.firestore}/v1/projects/${PROJECT_ID}/databases/(default)/documents:runQuery`,
+    {
+      method: 'POST',
+      headers: { Authorization: 'Bearer owner', 'Content-Type': 'application/json' },
+      body: JSON.stringify({ structuredQuery: { from: [{ allDescendants: true }] } }),
+    },
+  );
+  return response.json();
+};
+
+export const listObjectKeys = async prefix => {
+  const keys = [];
+  for await (const { key } of objectStore.list(prefix)) {
+    keys.push(key);
+  }
+  return keys;
+};
+
+const listAuthUsers = async pageToken => {
+  const page = await adminAuth.listUsers(1000, pageToken);
+  return page.pageToken ? [...page.users, ...(await listAuthUsers(page.pageToken))] : page.users;
+};
+
+/** Returns the `values` that occur in any Firestore document, object key or Auth record. */
+export const findStoredValues = async values => {
+  const storedText = JSON.stringify(
+    await Promise.all([listAllDocuments(), listObjectKeys(''), listAuthUsers()]),
+  );
+  return values.filter(value => storedText.includes(value));
+};
