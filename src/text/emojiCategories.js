@@ -18,7 +18,7 @@ const FIRST_EMOJI_BY_CATEGORY = {
 
 // Emoji 16 and 17, which most phones still draw as empty boxes.
 const RECENT_EMOJI_PATTERN =
-  /[\u{1F6D8}\u{1FA89}\u{1FA8A}\u{1FA8E}\u{1FA8F}\u{1FABE}\u{1FAC6}\u{1FAC8}\u{1FACD}\u{1FADC}\u{1FADF}\u{1FAE9}\u{1FAEA}\u{1FAEF}]/u;
+  /[\u{1F6D8}\u{1FA89}\u{1FA8A}\u{1FA8E}\u{1FA8F}\u{1FABE}\u{1FAC6}\u{1FAC8}\u{1FACD}\u{1FADC}\u{1FADF}\u{1FAE9}\u{1FAEA}\u{1FAEF}]|🇨🇶|🧑‍🩰/u;
 
 const MODIFIER_BASES = /\p{Emoji_Modifier_Base}\uFE0F?/gu;
 

@@ -30,7 +30,7 @@ const ConversationHeader = ({ conversation, openSheet }) => {
   const isGroup = conversation.type === 'group';
 
   const subtitle = isGroup
-    ? t('conversation.memberCount', { count: conversation.memberIds.length })
+    ? t('groups.memberCount', { count: conversation.memberIds.length })
     : otherProfile?.username && formatUsername(otherProfile.username, direction);
 
   const detailsAction = isGroup

@@ -10,10 +10,14 @@ import Text from '../components/Text';
 import Touchable from '../components/Touchable';
 import useMessage from '../hooks/useMessage';
 import useMessageSummary from '../hooks/useMessageSummary';
+import { getBubbleColors } from './bubbles/getBubbleColors';
 import useMemberName from './useMemberName';
 
-/** The sender and one line of the message that a reply refers to. */
-const Quote = ({ conversationId, messageId, style, ...pressProps }) => {
+/**
+ * The sender and one line of the message that a reply refers to. Inside a bubble, `isOwn` and
+ * `isLocked` are that bubble's, and set the colors.
+ */
+const Quote = ({ conversationId, messageId, isOwn, isLocked, style, ...pressProps }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const message = useMessage(conversationId, messageId);
@@ -23,20 +27,30 @@ const Quote = ({ conversationId, messageId, style, ...pressProps }) => {
   const isUnavailable = useSelector(state =>
     selectIsMessageUnavailable(state, conversationId, messageId),
   );
+  const { quote, secondaryText } = getBubbleColors({ isOwn, isLocked });
   const Container = pressProps.onPress ? Touchable : View;
 
   return (
-    <Container
-      style={[styles.quote, { backgroundColor: colors.background }, style]}
-      {...pressProps}>
-      <View style={[styles.bar, { backgroundColor: colors.primary }]} />
+    <Container style={[styles.quote, style]} {...pressProps}>
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          { backgroundColor: colors[quote.tint], opacity: quote.tintOpacity },
+        ]}
+      />
+      <View style={[styles.bar, { backgroundColor: colors[quote.accent] }]} />
       <View style={styles.lines}>
         {message && !isBlocked && (
-          <Text variant="caption" color="primary" numberOfLines={1} isUserText style={styles.name}>
+          <Text
+            variant="caption"
+            color={quote.accent}
+            numberOfLines={1}
+            isUserText
+            style={styles.name}>
             {senderName}
           </Text>
         )}
-        <Text variant="secondary" color="onSurfaceVariant" numberOfLines={1} isUserText>
+        <Text variant="secondary" color={secondaryText} numberOfLines={1} isUserText>
           {summary ?? t(`conversation.summary.${isUnavailable ? 'unavailable' : 'notLoaded'}`)}
         </Text>
       </View>

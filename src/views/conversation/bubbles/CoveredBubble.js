@@ -68,7 +68,9 @@ const CoveredBubble = ({ message, frame, title, isShown, unlockProgress, onLongP
 
   return (
     <Bubble {...frame} isLocked style={styles.bubble}>
-      {message.replyToId && <MessageQuote message={message} onLongPress={onLongPress} />}
+      {message.replyToId && (
+        <MessageQuote message={message} isOwn={isOwn} isLocked onLongPress={onLongPress} />
+      )}
       <View {...useMessageAccessibility(message, description)}>
         {status === 'locked' ? (
           <LockedContent {...{ kind, createdAt, unlockAt, isOwn, title }} />

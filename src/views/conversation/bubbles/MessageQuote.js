@@ -2,7 +2,7 @@ import { useConversationContext } from '../ConversationContext';
 import Quote from '../Quote';
 
 /** The quote at the top of a reply, which scrolls to the original. */
-const MessageQuote = ({ message: { conversationId, replyToId }, onLongPress }) => {
+const MessageQuote = ({ message: { conversationId, replyToId }, ...quoteProps }) => {
   const { scrollToMessage } = useConversationContext();
 
   return (
@@ -10,7 +10,7 @@ const MessageQuote = ({ message: { conversationId, replyToId }, onLongPress }) =
       conversationId={conversationId}
       messageId={replyToId}
       onPress={() => scrollToMessage(replyToId)}
-      onLongPress={onLongPress}
+      {...quoteProps}
     />
   );
 };

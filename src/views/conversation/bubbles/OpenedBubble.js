@@ -44,7 +44,9 @@ const OpenedBubble = ({ message, frame, hasSenderName, onLongPress }) => {
       {(hasSenderName || message.replyToId) && (
         <View style={[styles.header, isPhoto && styles.photoHeader]}>
           {hasSenderName && <SenderName userId={message.senderId} />}
-          {message.replyToId && <MessageQuote message={message} onLongPress={onLongPress} />}
+          {message.replyToId && (
+            <MessageQuote message={message} isOwn={frame.isOwn} onLongPress={onLongPress} />
+          )}
         </View>
       )}
       {message.kind === 'text' ? (

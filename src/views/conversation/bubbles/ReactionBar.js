@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     flexDirection: 'row',
     flexWrap: 'wrap',
-    marginTop: -8,
+    marginTop: -5,
     marginHorizontal: 8,
   },
   chip: { paddingHorizontal: 8, paddingVertical: 2, borderRadius: 20, borderWidth: 2 },

@@ -1,21 +1,36 @@
-const createColors = (background, text, secondaryText = text, accent = text) => ({
-  background,
-  text,
-  secondaryText,
-  accent,
-});
+const LOCKED = {
+  background: 'lockedBubble',
+  text: 'onLockedBubble',
+  secondaryText: 'onLockedBubbleVariant',
+  accent: 'lockedRing',
+  quote: { accent: 'lockedRing', tint: 'onLockedBubble', tintOpacity: 0.08 },
+};
 
-const LOCKED_OWN = createColors('primaryContainer', 'onPrimaryContainer', undefined, 'primary');
-const LOCKED = createColors(
-  'lockedBubble',
-  'onLockedBubble',
-  'onLockedBubbleVariant',
-  'lockedRing',
-);
-const UNLOCKED_OWN = createColors('outgoingBubble', 'onOutgoingBubble');
-const UNLOCKED = createColors('surface', 'onSurface', 'onSurfaceVariant', 'primary');
+const LOCKED_OWN = {
+  background: 'primaryContainer',
+  text: 'onPrimaryContainer',
+  secondaryText: 'onPrimaryContainer',
+  accent: 'primary',
+  quote: { accent: 'onPrimaryContainer', tint: 'background', tintOpacity: 0.6 },
+};
 
-/** Returns the theme color names of a bubble: `background`, `text`, `secondaryText`, `accent`. */
+const UNLOCKED = {
+  background: 'surface',
+  text: 'onSurface',
+  secondaryText: 'onSurfaceVariant',
+  accent: 'primary',
+  quote: { accent: 'primary', tint: 'background', tintOpacity: 1 },
+};
+
+const UNLOCKED_OWN = {
+  background: 'outgoingBubble',
+  text: 'onOutgoingBubble',
+  secondaryText: 'onOutgoingBubble',
+  accent: 'onOutgoingBubble',
+  quote: { accent: 'onOutgoingBubble', tint: 'lockedBubble', tintOpacity: 0.24 },
+};
+
+/** Returns the theme color names of a bubble and of the quote in it. */
 export const getBubbleColors = ({ isOwn, isLocked }) => {
   if (isLocked) {
     return isOwn ? LOCKED_OWN : LOCKED;

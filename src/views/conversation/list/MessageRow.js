@@ -104,7 +104,8 @@ const MessageRow = ({ message, isFirstInRun, isLastInRun, isShown, isHighlighted
         <Pressable
           accessible={false}
           delayLongPress={LONG_PRESS_DELAY_MS}
-          onLongPress={openActions}>
+          onLongPress={openActions}
+          style={[styles.pressable, isOwn && styles.ownPressable]}>
           {({ pressed }) => (
             <View style={pressed && styles.pressed}>
               <MessageBubble
@@ -149,6 +150,8 @@ const styles = StyleSheet.create({
   ownRow: { justifyContent: 'flex-end' },
   avatar: { width: AVATAR_SIZE },
   column: { maxWidth: MAX_BUBBLE_WIDTH },
+  pressable: { alignSelf: 'flex-start', maxWidth: '100%' },
+  ownPressable: { alignSelf: 'flex-end' },
   pressed: { opacity: 0.85 },
   highlight: { position: 'absolute', top: 2, bottom: -4, start: 0, end: 0 },
 });

@@ -6,13 +6,14 @@ import { MIN_TOUCH_TARGET } from '../../../assets/theme';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 
-/** Calls `onPress` with its `emoji`. */
+/** Calls `onPress` with its `emoji`. With a boolean `isSelected`, it is a toggle. */
 const EmojiButton = ({ emoji, isSelected, onPress }) => {
   const { colors } = useTheme();
 
   return (
     <Touchable
-      accessibilityState={{ selected: isSelected }}
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
       onPress={() => onPress(emoji)}
       style={[styles.button, isSelected && { backgroundColor: colors.primaryContainer }]}>
       <Text allowFontScaling={false} style={styles.emoji}>

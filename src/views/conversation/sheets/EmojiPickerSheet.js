@@ -126,7 +126,7 @@ const EmojiPickerSheet = ({ onSelect, ...sheetProps }) => {
 
 const styles = StyleSheet.create({
   picker: { flexShrink: 1 },
-  tabs: { flexGrow: 1, justifyContent: 'space-between', paddingHorizontal: GRID_PADDING },
+  tabs: { flexGrow: 1, justifyContent: 'space-between' },
   skinTones: {
     flexDirection: 'row',
     justifyContent: 'space-between',

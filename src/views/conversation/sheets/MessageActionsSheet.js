@@ -34,9 +34,8 @@ const QuickReactions = ({ message, onReact, onMore }) => {
         />
       ))}
       <IconButton
-        icon="plus"
+        icon="emoticon-plus-outline"
         label={t('conversation.reactions.more')}
-        backgroundColor="surfaceVariant"
         onPress={onMore}
       />
     </View>
