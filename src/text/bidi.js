@@ -2,15 +2,16 @@ const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
+const ISOLATED_RUNS = /[\u2066-\u2068][^\u2069]*\u2069/g;
 const LETTER = /\p{L}/u;
 const CHARACTERS_BY_DIRECTION = {
   rtl: /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/,
   ltr: /(?![\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC])\p{L}/u,
 };
 
-/** Returns the direction of the first letter in `text`, or `defaultDirection` if it has none. */
+/** Returns the direction of the first letter outside isolates, or else `defaultDirection`. */
 export const getTextDirection = (text, defaultDirection) => {
-  const firstLetter = text.match(LETTER)?.[0];
+  const firstLetter = text.replace(ISOLATED_RUNS, '').match(LETTER)?.[0];
   if (!firstLetter) {
     return defaultDirection;
   }

@@ -1,8 +1,8 @@
-import { Text as NativeText } from 'react-native';
+import { Text as NativeText, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { typography } from '../../assets/theme';
-import { isolateText } from '../../text/bidi';
+import { getTextDirection, isolateText } from '../../text/bidi';
 import useLayoutDirection from '../hooks/useLayoutDirection';
 
 const MAX_FONT_SCALE = 2;
@@ -13,16 +13,31 @@ const MAX_FONT_SCALE = 2;
  */
 const Text = ({ variant = 'body', color = 'onSurface', isUserText, style, children, ...props }) => {
   const { colors } = useTheme();
-  const direction = useLayoutDirection();
+  const layoutDirection = useLayoutDirection();
+  const isUserString = isUserText && typeof children === 'string';
+  // A single line takes the direction of its text, so that truncation cuts the text's end.
+  const direction =
+    isUserString && props.numberOfLines === 1
+      ? getTextDirection(children, layoutDirection)
+      : layoutDirection;
 
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[typography[variant], { color: colors[color], writingDirection: direction }, style]}
+      style={[
+        typography[variant],
+        { color: colors[color], writingDirection: direction },
+        direction !== layoutDirection && styles.oppositeDirection,
+        style,
+      ]}
       {...props}>
-      {isUserText && typeof children === 'string' ? isolateText(children, direction) : children}
+      {isUserString ? isolateText(children, direction) : children}
     </NativeText>
   );
 };
+
+const styles = StyleSheet.create({
+  oppositeDirection: { alignSelf: 'flex-start', maxWidth: '100%' },
+});
 
 export default Text;
