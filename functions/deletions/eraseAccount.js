@@ -2,12 +2,16 @@ import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 
 import { deleteAuthUser } from '../accounts/authUsers.js';
 import { isActiveUser } from '../accounts/userChecks.js';
-import { deleteMatches, forEachPage, updateMatches } from '../firestore/pages.js';
+import { deleteMatches, forEachPage, PAGE_SIZE, updateMatches } from '../firestore/pages.js';
 import { getUserRef } from '../firestore/references.js';
 import { leaveGroup } from '../groups/members.js';
 import { removeUserMedia } from '../media/removeUserMedia.js';
 import { eraseMessages } from '../messages/eraseMessages.js';
+import { splitIntoChunks } from '../utilities/splitIntoChunks.js';
 import { enqueueConversationDeletion } from './enqueueDeletionJob.js';
+
+// The query for sent messages returns only ids, so its pages can be larger than an erase batch.
+export const MESSAGE_ID_PAGE_SIZE = 1000;
 
 const PRIVATE_COLLECTION_IDS = ['devices', 'settings', 'conversationSettings', 'blocks'];
 
@@ -45,8 +49,14 @@ const eraseSentMessages = (objectStore, userId) =>
     getFirestore()
       .collectionGroup('messages')
       .where('senderId', '==', userId)
-      .where('state', 'in', ['locked', 'unlocked']),
-    messages => eraseMessages(objectStore, messages),
+      .where('state', 'in', ['locked', 'unlocked'])
+      .select(),
+    async page => {
+      for (const messages of splitIntoChunks(page, PAGE_SIZE)) {
+        await eraseMessages(objectStore, messages);
+      }
+    },
+    MESSAGE_ID_PAGE_SIZE,
   );
 
 // A comment can name or quote either user, so it is erased with either account.

@@ -9,7 +9,7 @@ import {
   resumeDeletionJobs,
   runDeletionJob,
 } from '../../../functions/deletions/deletionJobs.js';
-import { PAGE_SIZE } from '../../../functions/firestore/pages.js';
+import { MESSAGE_ID_PAGE_SIZE } from '../../../functions/deletions/eraseAccount.js';
 import { objectStore } from '../../support/fakes.js';
 import { adminFirestore } from '../../support/isolatedProject.js';
 import { readDocument } from '../../support/readDocuments.js';
@@ -116,6 +116,6 @@ test('5,000 messages are erased without loading more than a page at once', async
   await runDeletionJob(services, job);
 
   const snapshots = await Promise.all(getSpy.mock.results.map(result => result.value));
-  expect(Math.max(...snapshots.map(snapshot => snapshot.size))).toBe(PAGE_SIZE);
+  expect(Math.max(...snapshots.map(snapshot => snapshot.size))).toBe(MESSAGE_ID_PAGE_SIZE);
   expect(await countMessagesWithText()).toBe(0);
 }, 180_000);

@@ -3,14 +3,20 @@ import { HOST, ports, PROJECT_ID } from '../../../support/environment.js';
 import { objectStore } from '../../../support/fakes.js';
 import { waitUntil } from '../../../support/waitUntil.js';
 
+// The emulator queues the job's trigger behind the triggers of every other test file.
+const ERASURE_TIMEOUT_MS = 55_000;
+
 export const waitForErasure = targetId =>
-  waitUntil(async () => {
-    const jobs = await adminFirestore
-      .collection('deletionJobs')
-      .where('targetId', '==', targetId)
-      .get();
-    return jobs.docs[0]?.get('erasedAt');
-  });
+  waitUntil(
+    async () => {
+      const jobs = await adminFirestore
+        .collection('deletionJobs')
+        .where('targetId', '==', targetId)
+        .get();
+      return jobs.docs[0]?.get('erasedAt');
+    },
+    { timeoutMs: ERASURE_TIMEOUT_MS },
+  );
 
 // The Admin SDK has no query over all collections, but the REST API does.
 const listAllDocuments = async () => {
