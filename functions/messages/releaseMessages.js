@@ -24,6 +24,7 @@ export const loadPendingMessages = async messageSnapshots => {
       conversationId: snapshot.ref.parent.parent.id,
       snapshot,
       contentSnapshot: contentSnapshots[index],
+      content: pickContent(contentSnapshots[index].data()),
     }))
     .filter(message => message.contentSnapshot.exists);
 };
@@ -40,10 +41,10 @@ const reloadDueMessages = async (messages, nowMs) => {
 
 const commitRelease = (messages, releasedAt) => {
   const batch = getFirestore().batch();
-  for (const { snapshot, contentSnapshot } of messages) {
+  for (const { snapshot, content } of messages) {
     batch.update(
       snapshot.ref,
-      { ...pickContent(contentSnapshot.data()), state: 'unlocked', releasedAt },
+      { ...content, state: 'unlocked', releasedAt },
       // Fails the batch if the message was deleted, or released by an overlapping run.
       { lastUpdateTime: snapshot.updateTime },
     );

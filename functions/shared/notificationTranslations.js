@@ -18,7 +18,7 @@ export const NOTIFICATION_TRANSLATIONS = {
     unlockedMessages_many: '{{count}} de messages viennent de se déverrouiller',
     unlockedMessages_other: '{{count}} messages viennent de se déverrouiller',
     friendRequestTitle: 'Demande d’ami',
-    friendRequest: '{{name}} souhaite vous ajouter à ses amis',
+    friendRequest: '{{name}} veut t’ajouter à ses amis',
     hours: '{{hours}} h',
     minutes: '{{minutes}} min',
   },
