@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Animated, Easing, LayoutAnimation } from 'react-native';
+import { AccessibilityInfo, Animated, Easing } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useServices } from '../../../AppContext';
@@ -13,10 +13,7 @@ import { LOCK_OPENING_PROGRESS } from './RevealRing';
 
 const UNLOCK_DURATION_MS = 600;
 const RING_DURATION_MS = UNLOCK_DURATION_MS * LOCK_OPENING_PROGRESS;
-const FADE_DURATION_MS = 300;
-
-// Moves the neighboring rows smoothly when the content is not the size of the cover.
-const RESIZE_ANIMATION = { duration: FADE_DURATION_MS, update: { type: 'easeInEaseOut' } };
+export const FADE_DURATION_MS = 300;
 
 const animate = (value, toValue, duration) =>
   Animated.timing(value, { toValue, duration, easing: Easing.linear, useNativeDriver: true });
@@ -38,9 +35,6 @@ const useReveal = (message, { title, isShown }) => {
   const canUnlock = hasReceipt && message.content !== null && isShown && !isFading;
 
   const startFade = useEffectEvent(() => {
-    if (!isMotionReduced) {
-      LayoutAnimation.configureNext(RESIZE_ANIMATION);
-    }
     AccessibilityInfo.announceForAccessibility(t('conversation.unlockedAnnouncement', { title }));
     setIsFading(true);
   });

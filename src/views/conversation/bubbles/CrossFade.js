@@ -1,0 +1,78 @@
+import { useEffect, useState } from 'react';
+import { Animated, Easing, StyleSheet } from 'react-native';
+
+import { FADE_DURATION_MS } from './useReveal';
+
+/**
+ * Shows `cover` or `content`, and both while `isFading`. The height then moves from one's to the
+ * other's, so that the neighboring rows do not jump.
+ */
+const CrossFade = ({ cover, content, isFading, progress, isAlignedToEnd }) => {
+  const [coverSize, setCoverSize] = useState({ height: 0 });
+  const [contentHeight, setContentHeight] = useState(null);
+  const [resizeProgress] = useState(() => new Animated.Value(0));
+
+  useEffect(() => {
+    if (!isFading) {
+      return undefined;
+    }
+    // The native driver cannot animate a layout property.
+    const resize = Animated.timing(resizeProgress, {
+      toValue: 1,
+      duration: FADE_DURATION_MS,
+      easing: Easing.inOut(Easing.quad),
+      useNativeDriver: false,
+    });
+    resize.start();
+    return () => resize.stop();
+  }, [isFading, resizeProgress]);
+
+  const fadingStyles = isFading && {
+    container: {
+      height: resizeProgress.interpolate({
+        inputRange: [0, 1],
+        outputRange: [coverSize.height, contentHeight ?? coverSize.height],
+      }),
+    },
+    content: { opacity: progress },
+    cover: [
+      styles.fadingCover,
+      isAlignedToEnd ? styles.atEnd : styles.atStart,
+      {
+        width: coverSize.width,
+        opacity: progress.interpolate({ inputRange: [0, 0.7, 1], outputRange: [1, 0, 0] }),
+      },
+    ],
+  };
+
+  return (
+    <Animated.View style={[styles.container, isFading && fadingStyles.container]}>
+      {content && (
+        <Animated.View
+          onLayout={
+            cover ? ({ nativeEvent }) => setContentHeight(nativeEvent.layout.height) : undefined
+          }
+          style={isFading && fadingStyles.content}>
+          {content}
+        </Animated.View>
+      )}
+      {cover && (
+        <Animated.View
+          aria-hidden={isFading}
+          onLayout={({ nativeEvent }) => setCoverSize(nativeEvent.layout)}
+          style={isFading && fadingStyles.cover}>
+          {cover}
+        </Animated.View>
+      )}
+    </Animated.View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: { justifyContent: 'flex-end' },
+  fadingCover: { position: 'absolute', bottom: 0, pointerEvents: 'none' },
+  atStart: { start: 0 },
+  atEnd: { end: 0 },
+});
+
+export default CrossFade;

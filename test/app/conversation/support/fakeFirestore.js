@@ -1,0 +1,66 @@
+import * as messagesApi from '../../../../src/firebase/messages';
+import * as reactionsApi from '../../../../src/firebase/reactions';
+import * as receiptsApi from '../../../../src/firebase/receipts';
+import * as typingApi from '../../../../src/firebase/typingIndicators';
+import { compareMessages } from '../../../../src/redux/messages/compareMessages';
+
+const queryMessages = (messages, { startAt, endBefore = Infinity, olderThan, maxCount }) =>
+  messages
+    .filter(({ createdAt }) => createdAt >= startAt && createdAt < endBefore)
+    .filter(message => !olderThan || compareMessages(message, olderThan) < 0)
+    .sort((first, second) => compareMessages(second, first))
+    .slice(0, maxCount);
+
+const queryReactions = (reactions, { startAt, endBefore = Infinity }) =>
+  reactions.filter(
+    ({ messageCreatedAt }) => messageCreatedAt >= startAt && messageCreatedAt < endBefore,
+  );
+
+/**
+ * Replaces the listeners and writes of one conversation with lists in memory. `update` replaces
+ * lists and notifies the listeners. Writes are mocks that resolve and change nothing.
+ */
+export const installFakeFirestore = initialData => {
+  const data = { messages: [], reactions: [], receipts: [], typingIndicators: [], ...initialData };
+  const listeners = new Set();
+
+  const listen = (runQuery, { onData }) => {
+    const listener = () => listeners.has(listener) && onData(runQuery());
+    listeners.add(listener);
+    Promise.resolve().then(listener);
+    return () => listeners.delete(listener);
+  };
+  const mock = (api, name, implementation = async () => {}) =>
+    jest.spyOn(api, name).mockReset().mockImplementation(implementation);
+
+  mock(messagesApi, 'subscribeToMessages', (_firebase, _id, range, handlers) =>
+    listen(() => queryMessages(data.messages, range), handlers),
+  );
+  mock(messagesApi, 'subscribeToMessage', (_firebase, _id, messageId, handlers) =>
+    listen(() => data.messages.find(({ id }) => id === messageId) ?? null, handlers),
+  );
+  mock(reactionsApi, 'subscribeToReactions', (_firebase, _id, range, handlers) =>
+    listen(() => queryReactions(data.reactions, range), handlers),
+  );
+  mock(receiptsApi, 'subscribeToMessageReceipts', (_firebase, message, handlers) =>
+    listen(() => data.receipts.filter(({ messageId }) => messageId === message.id), handlers),
+  );
+  mock(typingApi, 'subscribeToTypingIndicators', (_firebase, _id, handlers) =>
+    listen(() => data.typingIndicators, handlers),
+  );
+  const saveReceiptTime = mock(receiptsApi, 'saveReceiptTime');
+
+  return {
+    saveReceiptTime,
+    saveReaction: mock(reactionsApi, 'saveReaction'),
+    deleteReaction: mock(reactionsApi, 'deleteReaction'),
+    saveTypingIndicator: mock(typingApi, 'saveTypingIndicator'),
+    deleteTypingIndicator: mock(typingApi, 'deleteTypingIndicator'),
+    getWrittenReceiptFields: () => saveReceiptTime.mock.calls.map(([, , fieldName]) => fieldName),
+    getListenerCount: () => listeners.size,
+    update: changes => {
+      Object.assign(data, changes);
+      [...listeners].forEach(listener => listener());
+    },
+  };
+};

@@ -1,0 +1,150 @@
+import { selectTimeline } from '../../../src/redux/messages/messageSelectors';
+import {
+  messageAccepted,
+  messagesReceived,
+  olderMessagesRequested,
+  selectHistory,
+} from '../../../src/redux/messages/messagesSlice';
+import { PAGE_SIZE, watchTimeline } from '../../../src/redux/messages/watchTimeline';
+import { selectReactions } from '../../../src/redux/reactions/reactionsSlice';
+import { createTestContext } from '../support/createTestContext';
+import { ANA, createDirectConversation, createMessage, MIRA } from '../support/exampleData';
+import {
+  createLockedMessage,
+  createNotes,
+  createReaction,
+  withText,
+} from './support/exampleMessages';
+import { installFakeFirestore } from './support/fakeFirestore';
+
+const { id: conversationId } = createDirectConversation();
+
+const openTimeline = async (data, conversation = createDirectConversation()) => {
+  const firestore = installFakeFirestore(data);
+  const { store } = createTestContext({ conversations: [conversation] });
+  const stop = store.dispatch(watchTimeline(conversationId));
+  await jest.runAllTimersAsync();
+
+  return {
+    firestore,
+    store,
+    stop,
+    getMessages: () => selectTimeline(store.getState(), conversationId),
+    loadOlder: async startAt => {
+      store.dispatch(olderMessagesRequested({ conversationId, startAt }));
+      await jest.runAllTimersAsync();
+    },
+  };
+};
+
+beforeEach(() => jest.useFakeTimers());
+
+test('opens with the latest page only', async () => {
+  const messages = createNotes(100);
+
+  const { getMessages } = await openTimeline({ messages });
+
+  expect(getMessages()).toEqual(messages.slice(-PAGE_SIZE));
+});
+
+test('reports the start of the history after its last page', async () => {
+  const { store, loadOlder } = await openTimeline({ messages: createNotes(PAGE_SIZE + 5) });
+
+  await loadOlder();
+
+  expect(selectHistory(store.getState(), conversationId).hasOlderMessages).toBe(false);
+});
+
+test('skips no message where a page ends inside one millisecond', async () => {
+  const messages = createNotes(PAGE_SIZE + 5).map(message => ({ ...message, createdAt: 1000 }));
+  const { getMessages, loadOlder } = await openTimeline({ messages });
+
+  await loadOlder();
+
+  expect(getMessages()).toHaveLength(messages.length);
+});
+
+test('loads everything from a requested time in one step', async () => {
+  const messages = createNotes(200);
+  const { getMessages, loadOlder } = await openTimeline({ messages });
+
+  await loadOlder(messages[10].createdAt);
+
+  expect(getMessages()).toEqual(messages.slice(10));
+});
+
+test('leaves out the messages from before the user joined', async () => {
+  const messages = createNotes(5);
+  const joinedAtByUserId = { [MIRA.id]: messages[3].createdAt };
+
+  const { getMessages } = await openTimeline(
+    { messages },
+    createDirectConversation(ANA, { joinedAtByUserId }),
+  );
+
+  expect(getMessages()).toEqual(messages.slice(3));
+});
+
+test('unlocks a message on an older page', async () => {
+  const locked = createLockedMessage({ createdAt: 1000 });
+  const notes = createNotes(PAGE_SIZE);
+  const { firestore, getMessages, loadOlder } = await openTimeline({
+    messages: [locked, ...notes],
+  });
+  await loadOlder();
+
+  firestore.update({ messages: [withText(locked, 'Surprise'), ...notes] });
+
+  expect(getMessages()[0].content).toEqual({ text: 'Surprise' });
+});
+
+test('keeps the oldest message of a page live after new ones arrive', async () => {
+  const [oldest, ...others] = createNotes(PAGE_SIZE);
+  const { firestore, getMessages } = await openTimeline({ messages: [oldest, ...others] });
+  const arrival = createMessage({ createdAt: Date.now() + 1 });
+
+  firestore.update({
+    messages: [{ ...oldest, state: 'deleted', content: null }, ...others, arrival],
+  });
+
+  expect(getMessages()[0]).toMatchObject({ id: oldest.id, state: 'deleted' });
+});
+
+test('keeps the reactions of an older page when those of the latest change', async () => {
+  const messages = createNotes(PAGE_SIZE + 1);
+  const reaction = createReaction(messages[0], ANA, '👍');
+  const { firestore, store, loadOlder } = await openTimeline({ messages, reactions: [reaction] });
+  await loadOlder();
+
+  firestore.update({ reactions: [reaction, createReaction(messages.at(-1), ANA, '😂')] });
+
+  expect(selectReactions(store.getState(), messages[0])).toEqual([reaction]);
+});
+
+test('keeps fetched content when the listener still reports the message as locked', async () => {
+  const locked = createLockedMessage();
+  const { firestore, store, getMessages } = await openTimeline({ messages: [locked] });
+  store.dispatch(messagesReceived({ conversationId, messages: [withText(locked, 'Surprise')] }));
+
+  firestore.update({ messages: [locked] });
+
+  expect(getMessages()[0].content).toEqual({ text: 'Surprise' });
+});
+
+test('adds an accepted send as a locked message', async () => {
+  const { store, getMessages } = await openTimeline();
+  const { state, content, ...response } = createLockedMessage();
+
+  store.dispatch(messageAccepted({ conversationId, message: response }));
+
+  expect(getMessages()).toEqual([{ ...response, state: 'locked', content: null }]);
+});
+
+test('stops the listeners of every page', async () => {
+  const { firestore, loadOlder, stop } = await openTimeline({ messages: createNotes(100) });
+  await loadOlder();
+
+  stop();
+
+  expect(firestore.getListenerCount()).toBe(0);
+});
