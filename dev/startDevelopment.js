@@ -9,7 +9,7 @@ import { startBackend } from './processes/startBackend.js';
 import { reloadFunctionsOnChange } from './processes/startEmulators.js';
 import { startScheduledJobs } from './processes/startScheduledJobs.js';
 import { getTestLogin } from './seed/accounts.js';
-import { seedDatabase } from './seed/seedDatabase.js';
+import { seedDatabase, seedImminentMessage } from './seed/seedDatabase.js';
 import { createFakeObjectStore } from './servers/createFakeObjectStore.js';
 
 // Leaves time to watch the countdowns reach zero.
@@ -32,25 +32,30 @@ const makeLockedMessagesDue = async () => {
 runCommand(async () => {
   const portOffset = getPortOffset();
   const ports = getPorts(portOffset);
-  const seed = { accounts: [] };
+  const objectStore = createFakeObjectStore(getLoopbackUrl(ports.fakes));
+  let accountByUsername = null;
+  let imminentMessagePromise = null;
+
+  // The first countdown starts when the preview is opened, so that it cannot be missed.
+  const handleSeedRequest = async () => {
+    imminentMessagePromise ??= seedImminentMessage(objectStore, accountByUsername);
+    await imminentMessagePromise;
+    return { json: { accounts: Object.values(accountByUsername) } };
+  };
 
   console.log('Starting the emulators…');
   const { logPath } = await startBackend(portOffset, {
     hasSingleWorker: true,
-    additionalRoutes: {
-      'GET /seed': () => ({ json: seed }),
-      'POST /unlock': makeLockedMessagesDue,
-    },
+    additionalRoutes: { 'GET /seed': handleSeedRequest, 'POST /unlock': makeLockedMessagesDue },
   });
   reloadFunctionsOnChange();
   startScheduledJobs(portOffset);
+  initializeApp();
+  accountByUsername = await seedDatabase(objectStore, getTestLogin);
 
   const previewServer = await createServer({
     configFile: resolveFromRoot('dev', 'preview', 'vite.config.js'),
   });
-  initializeApp();
-  const objectStore = createFakeObjectStore(getLoopbackUrl(ports.fakes));
-  seed.accounts = Object.values(await seedDatabase(objectStore, getTestLogin));
   await previewServer.listen();
 
   console.log(`Function logs are in ${logPath}. Ctrl-C stops everything.`);

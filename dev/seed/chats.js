@@ -139,8 +139,8 @@ export const SEED_CHATS = [
       { from: 'ana_m', sentMin: -HOUR, unlockMin: -55, text: 'This wait is cruel', replyTo: 2 },
       {
         from: 'ana_m',
-        sentMin: -4.1,
-        unlockMin: 0.9,
+        sentMin: -1,
+        unlockMin: 4.2,
         kind: 'image',
         sceneIndex: 0,
         reactions: { mira: '👀' },

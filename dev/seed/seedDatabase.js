@@ -1,3 +1,4 @@
+import { getPairId } from '../../functions/shared/ids.js';
 import { arrangeAccount } from '../data/accounts.js';
 import { arrangeFriendRequest, arrangeFriendship, arrangeGroup } from '../data/conversations.js';
 import { arrangeMessage, arrangeReaction } from '../data/messages.js';
@@ -57,3 +58,12 @@ export const seedDatabase = async (objectStore, getCredentials) => {
   }
   return accountByUsername;
 };
+
+/** Sends Mira a message that unlocks within a minute. */
+export const seedImminentMessage = (objectStore, { mira, ana_m: ana }) =>
+  arrangeMessage(objectStore, {
+    conversationId: getPairId(mira.uid, ana.uid),
+    sender: ana,
+    text: 'I couldn’t wait either. I booked us a table for Friday 🍝',
+    unlockAt: getTimeFromNow(0.9),
+  });
