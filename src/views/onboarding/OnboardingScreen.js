@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -17,15 +17,20 @@ import useSubmission from '../hooks/useSubmission';
 import Logo from './Logo';
 import SampleMessage from './SampleMessage';
 
+const MAX_FONT_SCALE_WITH_SAMPLE = 1.3;
+
 const OnboardingScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const getErrorText = useErrorText();
   const insets = useSafeAreaInsets();
   const isCompact = useIsScreenShort();
+  const { fontScale } = useWindowDimensions();
   const endReason = useSelector(selectSessionEndReason);
   const { submit, isPending, error } = useSubmission(() => dispatch(continueAsGuest()));
   const reason = error?.reason ?? endReason;
+  // The sample is omitted where it would push the buttons off the screen.
+  const hasSample = fontScale <= MAX_FONT_SCALE_WITH_SAMPLE && !(isCompact && reason);
 
   return (
     <Screen color="brand">
@@ -43,7 +48,7 @@ const OnboardingScreen = ({ navigation }) => {
               {t('onboarding.tagline')}
             </Text>
           </View>
-          {!(isCompact && reason) && <SampleMessage />}
+          {hasSample && <SampleMessage />}
         </View>
         <View style={styles.actions}>
           <FormMessage isOnBrand text={reason && getErrorText({ reason })} />
