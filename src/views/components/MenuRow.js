@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import useAsyncPress from '../hooks/useAsyncPress';
 import Icon from './Icon';
@@ -13,14 +13,16 @@ const MenuRow = ({ icon, label, value, accessory, isDestructive, onPress, ...pro
   return (
     <Touchable onPress={handlePress} style={styles.row} {...props}>
       {icon && <Icon name={icon} color={isDestructive ? 'error' : 'onSurfaceVariant'} />}
-      <Text color={isDestructive ? 'error' : 'onSurface'} style={styles.label}>
-        {label}
-      </Text>
-      {value && (
-        <Text variant="secondary" color="onSurfaceVariant" style={styles.value}>
-          {value}
+      <View style={styles.texts}>
+        <Text color={isDestructive ? 'error' : 'onSurface'} style={styles.label}>
+          {label}
         </Text>
-      )}
+        {value && (
+          <Text variant="secondary" color="onSurfaceVariant" style={styles.value}>
+            {value}
+          </Text>
+        )}
+      </View>
       {isPending ? <Spinner /> : accessory}
     </Touchable>
   );
@@ -35,6 +37,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 8,
   },
+  // With large text, the value wraps below the label.
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 16 },
   label: { flexGrow: 1, flexShrink: 1 },
   value: { flexShrink: 1 },
 });
