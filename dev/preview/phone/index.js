@@ -5,6 +5,7 @@
 import { signInAnonymously, signInWithCustomToken } from 'firebase/auth';
 import { createRoot } from 'react-dom/client';
 import { StyleSheet, View } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import App from '../../../src/App';
 import { refreshInBackground } from '../../../src/refreshInBackground';
 import { createPreviewServices } from './createPreviewServices.js';
@@ -54,4 +55,6 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
 });
 
+// On by default on phones. It hides inactive screens, also from assistive technology.
+enableScreens();
 startApp();
