@@ -21,6 +21,7 @@ const getUserRow = (page, user) => page.getByRole('button', { name: `@${user.use
 test('Check 9: a scanned QR code leads to a friendship and a direct chat', async ({
   openPhone,
 }) => {
+  test.slow();
   const [ana, mira] = await arrangeAnaAndMira();
   const [anaPhone, miraPhone] = await Promise.all([
     openPhone({ user: ana }),

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
@@ -17,10 +18,18 @@ const THUNK_BY_CONFIRMATION = { unfriend: removeFriend, block: blockUser };
 const ProfileOverlays = ({ userId, isOpen, isFromLink, onClose }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const screenNavigation = useContext(NavigationContext);
   const profile = useProfile(userId);
   const [overlayName, setOverlayName] = useState('profile');
   const openOverlayName = isOpen ? overlayName : null;
-  const returnToProfile = () => setOverlayName('profile');
+
+  const returnToProfile = () => {
+    setOverlayName('profile');
+    // An overlay also closes when its screen loses focus, and the sheet must not cover the next one.
+    if (screenNavigation && !screenNavigation.isFocused()) {
+      onClose();
+    }
+  };
 
   return (
     <>

@@ -52,7 +52,8 @@ const AddMembersForm = ({ group: { id: conversationId, memberIds } }) => {
           {t(isFull ? 'groups.add.fullHint' : 'groups.add.hint')}
         </Text>
       }
-      submitAction={{ label: t('groups.add.submit'), onPress: submit }}
+      submitLabel={t('groups.add.submit')}
+      onSubmit={submit}
     />
   );
 };

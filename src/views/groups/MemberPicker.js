@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -29,14 +29,22 @@ const CandidateRow = ({ isChecked, ...props }) => (
 
 /**
  * A filterable list of friends for `selection`, the result of `useMemberSelection`. `header`
- * scrolls with the list; the counter and the `submitAction` button stay below it.
+ * is hidden while filtering, which leaves room for matches above the keyboard.
  */
-const MemberPicker = ({ selection, header, submitAction, listRef }) => {
+const MemberPicker = ({ selection, header, submitLabel, onSubmit }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { candidateIds, selectedIds, memberCount, toggleUser } = selection;
   const [filterText, setFilterText] = useState('');
   const visibleIds = useSortedUserIds(candidateIds, filterText);
+  const listRef = useRef(null);
+
+  // The header comes into view, because it can hold a field's error.
+  const submit = () => {
+    setFilterText('');
+    listRef.current.scrollToOffset({ offset: 0 });
+    return onSubmit();
+  };
 
   return (
     <>
@@ -53,7 +61,7 @@ const MemberPicker = ({ selection, header, submitAction, listRef }) => {
         )}
         ListHeaderComponent={
           <View style={styles.header}>
-            {header}
+            {filterText === '' && header}
             <SearchField
               label={t('groups.picker.filter')}
               value={filterText}
@@ -72,7 +80,12 @@ const MemberPicker = ({ selection, header, submitAction, listRef }) => {
       <View style={[styles.footer, { borderColor: colors.outlineVariant }]}>
         <SelectedMembers userIds={selectedIds} onRemove={toggleUser} />
         <MemberCounter memberCount={memberCount} />
-        <Button disabled={selectedIds.length === 0} style={styles.submit} {...submitAction} />
+        <Button
+          disabled={selectedIds.length === 0}
+          style={styles.submit}
+          label={submitLabel}
+          onPress={submit}
+        />
       </View>
     </>
   );

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -26,7 +25,6 @@ const NewGroupForm = ({ friendIds }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const openConversation = useOpenConversation();
-  const listRef = useRef(null);
   const selection = useMemberSelection(friendIds, CREATOR_COUNT);
   const nameField = useFormField(groupNameSchema);
   const { avatar } = useConversationIdentity({ type: 'group', name: nameField.text.trim() });
@@ -34,15 +32,12 @@ const NewGroupForm = ({ friendIds }) => {
   const submit = async () => {
     if (nameField.validate()) {
       openConversation(await dispatch(createGroup(nameField.value, selection.selectedIds)));
-    } else {
-      listRef.current.scrollToOffset({ offset: 0 });
     }
   };
 
   return (
     <>
       <MemberPicker
-        listRef={listRef}
         selection={selection}
         header={
           <View style={styles.nameRow}>
@@ -52,7 +47,8 @@ const NewGroupForm = ({ friendIds }) => {
             </View>
           </View>
         }
-        submitAction={{ label: t('groups.create.submit'), onPress: submit }}
+        submitLabel={t('groups.create.submit')}
+        onSubmit={submit}
       />
       <DiscardGuard hasChanges={nameField.text !== '' || selection.selectedIds.length > 0} />
     </>

@@ -101,3 +101,15 @@ test('unblocks a user from the Blocked tab', async () => {
 
   expect(callFunction).toHaveBeenCalledWith('unblockUser', { userId: ANA.id });
 });
+
+test('the profile sheet does not return when a navigation closes its confirmation', async () => {
+  const { navigate } = await renderSocialScreen('Main', {
+    friendships: [createFriendship(MIRA, ANA)],
+  });
+  await pressButton('@ana_m');
+  await pressButton('Block');
+
+  await navigate('Conversation');
+
+  expect(screen.getByText('Conversation group')).toBeOnTheScreen();
+});

@@ -106,3 +106,13 @@ test('shows the empty state without friends', async () => {
 
   expect(screen.getByText('Groups start with friends')).toBeOnTheScreen();
 });
+
+test('shows the name error when the form is submitted during filtering', async () => {
+  await renderNewGroup();
+  typeInto('Search friends', 'ana');
+  await pressByRole('checkbox', 'Ana');
+
+  await pressButton('Create');
+
+  expect(screen.getByText('Give the group a name.')).toBeOnTheScreen();
+});

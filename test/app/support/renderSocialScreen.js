@@ -60,6 +60,7 @@ export const renderSocialScreen = async (routeName, options) => {
     </Stack.Navigator>,
     createTestContext(options),
   );
-  await act(async () => rootNavigation.navigate(routeName));
-  return context;
+  const navigate = name => act(async () => rootNavigation.navigate(name));
+  await navigate(routeName);
+  return { ...context, navigate };
 };
