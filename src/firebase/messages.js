@@ -39,6 +39,12 @@ export const subscribeToMessage = ({ firestore }, conversationId, messageId, { o
     onError,
   });
 
+/** A cursor with an empty `id` is before every message of its millisecond. */
+const startAfterCursor = ({ createdAt, id }) =>
+  id === ''
+    ? startAfter(Timestamp.fromMillis(createdAt))
+    : startAfter(Timestamp.fromMillis(createdAt), id);
+
 /**
  * Listens to the messages created from `startAt` (ms), newest first. The optional bounds are
  * `endBefore` (ms), `olderThan` (`{ createdAt, id }`) and `maxCount`.
@@ -50,7 +56,7 @@ export const subscribeToMessages = ({ firestore }, conversationId, range, handle
     endBefore && where('createdAt', '<', Timestamp.fromMillis(endBefore)),
     orderBy('createdAt', 'desc'),
     orderBy(documentId(), 'desc'),
-    olderThan && startAfter(Timestamp.fromMillis(olderThan.createdAt), olderThan.id),
+    olderThan && startAfterCursor(olderThan),
     maxCount && limit(maxCount),
   ];
   return subscribeToQuery(

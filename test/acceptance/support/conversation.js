@@ -23,12 +23,15 @@ export const arrangePastMessage = ({ ageMin = 10, ...message }) => {
 };
 
 /** Opened messages "Note 1" to "Note <count>", oldest first, an hour ago. Resolves to their ids. */
-export const arrangeNotes = ({ count, ...message }) =>
-  Promise.all(
-    Array.from({ length: count }, (_value, index) =>
-      arrangePastMessage({ ...message, text: `Note ${index + 1}`, ageMin: 60 + count - index }),
-    ),
-  );
+export const arrangeNotes = async ({ count, ...message }) => {
+  const messageIds = [];
+  // One at a time: each write updates the conversation, and concurrent ones wait for its lock.
+  for (let number = 1; number <= count; number++) {
+    const ageMin = 60 + count - number;
+    messageIds.push(await arrangePastMessage({ ...message, text: `Note ${number}`, ageMin }));
+  }
+  return messageIds;
+};
 
 /** Taps the row of Chats that is named `name`. "Unlocking next" cards come before the rows. */
 export const openChat = (page, name) => page.getByText(name).last().click();
