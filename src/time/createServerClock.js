@@ -11,11 +11,17 @@ export const createServerClock = () => {
   const listeners = new Set();
   let monotonicOriginMs = Date.now() - performance.now();
   let bestSample = null;
+  let heldOffsetMs = null;
 
   const getNow = () => Math.round(monotonicOriginMs + performance.now());
 
+  const getOffsetMs = () => heldOffsetMs ?? getNow() - Date.now();
+
   const setNow = serverTimeMs => {
     monotonicOriginMs = serverTimeMs - performance.now();
+    if (heldOffsetMs !== null) {
+      heldOffsetMs = serverTimeMs - Date.now();
+    }
     listeners.forEach(listener => listener());
   };
 
@@ -33,7 +39,16 @@ export const createServerClock = () => {
     getNow,
 
     /** Server time minus the device's wall clock. */
-    getOffsetMs: () => getNow() - Date.now(),
+    getOffsetMs,
+
+    /** Until `releaseOffset`, only a correction changes the offset; device sleep does not. */
+    holdOffset: () => {
+      heldOffsetMs = getOffsetMs();
+    },
+
+    releaseOffset: () => {
+      heldOffsetMs = null;
+    },
 
     setOffset: serverOffsetMs => {
       bestSample = null;

@@ -7,8 +7,6 @@ import { selectIsForeground, selectIsOnline } from './connectionSlice';
 export const synchronizeClock =
   () =>
   (dispatch, getState, { services, serverClock, ticker, callFunction }) => {
-    let offsetBeforeBackgroundMs = null;
-
     const saveOffset = () =>
       getDeviceStorage(services).write('serverOffsetMs', serverClock.getOffsetMs());
 
@@ -24,9 +22,9 @@ export const synchronizeClock =
     };
 
     const handleBackground = () => {
-      offsetBeforeBackgroundMs ??= serverClock.getOffsetMs();
+      serverClock.holdOffset();
       ticker.setActive(false);
-      getDeviceStorage(services).write('serverOffsetMs', offsetBeforeBackgroundMs);
+      saveOffset();
     };
 
     // The monotonic clock stops while the device sleeps. Only the server can tell sleep from a
@@ -34,11 +32,11 @@ export const synchronizeClock =
     const handleForeground = async () => {
       ticker.setActive(true);
       const isSynchronized = selectIsOnline(getState()) && (await fetchServerTime());
-      if (!isSynchronized && offsetBeforeBackgroundMs !== null) {
-        serverClock.setOffset(offsetBeforeBackgroundMs);
+      if (!isSynchronized) {
+        serverClock.setOffset(serverClock.getOffsetMs());
       }
       if (selectIsForeground(getState())) {
-        offsetBeforeBackgroundMs = null;
+        serverClock.releaseOffset();
       }
     };
 

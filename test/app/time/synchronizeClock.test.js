@@ -50,6 +50,16 @@ test('ignores a clock change made in the background when the server answers', as
   expect(context.serverClock.getNow()).toBe(START_MS);
 });
 
+test('device sleep does not change the offset that alerts are scheduled with', () => {
+  const { store, serverClock } = createTestContext();
+  store.dispatch(synchronizeClock());
+
+  store.dispatch(appStateChanged(false));
+  jest.setSystemTime(START_MS + HOUR_MS);
+
+  expect(serverClock.getOffsetMs()).toBe(0);
+});
+
 test('a restart continues from the stored offset', async () => {
   const { store, serverClock, services } = createTestContext();
   store.dispatch(synchronizeClock());
