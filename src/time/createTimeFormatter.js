@@ -1,3 +1,4 @@
+import { normalizeDigits } from '../../functions/shared/normalize.js';
 import { getDayDifference } from './calendar';
 import { MINUTE_MS, SECOND_MS } from './durations';
 
@@ -14,8 +15,11 @@ const splitSeconds = totalSeconds => ({
 
 /** Formats times and durations in the app's language, in the device's time zone. */
 export const createTimeFormatter = ({ t, language, uses24HourClock }) => {
-  // Western digits in every language, so that dates match the countdown's digits.
-  const createDateFormat = options => new Intl.DateTimeFormat(`${language}-u-nu-latn`, options);
+  // Dates use the countdown's Western digits. Hermes on iOS ignores the `-u-nu-latn` extension.
+  const createDateFormat = options => {
+    const dateTimeFormat = new Intl.DateTimeFormat(language, options);
+    return { format: timeMs => normalizeDigits(dateTimeFormat.format(timeMs)) };
+  };
   const timeFormat = createDateFormat({
     hour: uses24HourClock ? '2-digit' : 'numeric',
     minute: '2-digit',

@@ -56,12 +56,15 @@ const ChatRow = ({
           <ActivityTime activityAt={activityAt} />
           <View style={styles.status}>
             {isMuted && (
-              <View role="img" aria-label={t('chats.muted')}>
+              <View collapsable={false} role="img" aria-label={t('chats.muted')}>
                 <Icon name="bell-off-outline" size={18} />
               </View>
             )}
             {unreadCount > 0 && (
-              <View role="img" aria-label={t('chats.unreadCount', { count: unreadCount })}>
+              <View
+                collapsable={false}
+                role="img"
+                aria-label={t('chats.unreadCount', { count: unreadCount })}>
                 <Badge count={unreadCount} isMuted={isMuted} />
               </View>
             )}

@@ -1,17 +1,13 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import useAnnouncement from '../hooks/useAnnouncement';
 import Card from './Card';
 import Icon from './Icon';
 import Text from './Text';
 
 /** The outcome of a form's request, or nothing without a `text`. */
 const FormMessage = ({ text, isSuccess, isOnBrand }) => {
-  useEffect(() => {
-    if (text) {
-      AccessibilityInfo.announceForAccessibility(text);
-    }
-  }, [text]);
+  useAnnouncement(text);
 
   if (!text) {
     return null;

@@ -19,7 +19,7 @@ const Notice = ({ icon, text, action, tone = 'accent', style }) => {
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }, style]}>
       <Icon name={icon} size={22} color={content} />
-      <Text aria-live="polite" variant="secondary" color={content} style={styles.text}>
+      <Text variant="secondary" color={content} style={styles.text}>
         {text}
       </Text>
       {action && (

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
+import useAnnouncement from '../hooks/useAnnouncement';
 import Text from './Text';
 import TextInput from './TextInput';
 
@@ -19,6 +20,7 @@ const TextField = ({
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const accentColor = (errorText && 'error') || (isFocused && 'primary');
+  useAnnouncement(errorText);
 
   const handleBlur = () => {
     setIsFocused(false);
@@ -54,7 +56,6 @@ const TextField = ({
       {Boolean(errorText || helperText) && (
         <Text
           role={errorText ? 'alert' : undefined}
-          aria-live="polite"
           variant="caption"
           color={errorText ? 'error' : helperColor}
           style={styles.helper}>

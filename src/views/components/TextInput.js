@@ -1,4 +1,4 @@
-import { TextInput as NativeTextInput, StyleSheet } from 'react-native';
+import { Platform, TextInput as NativeTextInput, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { typography } from '../../assets/theme';
@@ -12,7 +12,10 @@ const TextInput = ({ style, ...props }) => {
   return (
     <NativeTextInput
       placeholderTextColor={colors.onSurfaceVariant}
-      selectionColor={colors.primary}
+      // Android paints the selection opaque, and takes the cursor's color separately.
+      selectionColor={Platform.OS === 'android' ? colors.primaryContainer : colors.primary}
+      cursorColor={colors.primary}
+      selectionHandleColor={colors.primary}
       keyboardAppearance={dark ? 'dark' : 'light'}
       maxFontSizeMultiplier={2}
       style={[styles.input, { color: colors.onSurface, textAlign }, style]}

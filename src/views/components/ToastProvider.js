@@ -2,6 +2,7 @@ import { createContext, useCallback, useContext, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
+import useAnnouncement from '../hooks/useAnnouncement';
 import useErrorText from '../hooks/useErrorText';
 import KeyboardSafeView from './KeyboardSafeView';
 import Text from './Text';
@@ -22,6 +23,7 @@ export const useShowError = () => {
 
 const ToastProvider = ({ children }) => {
   const [toast, setToast] = useState({ id: 0, text: '', isVisible: false });
+  useAnnouncement(toast.isVisible && toast.text);
 
   const showToast = useCallback(
     text => setToast(({ id }) => ({ id: id + 1, text, isVisible: true })),
