@@ -9,8 +9,7 @@ import { useServices } from '../../AppContext';
 import { selectIsForeground } from '../../redux/connection/connectionSlice';
 import { parseProfileLink } from '../../text/profileLink';
 import Button from '../components/Button';
-import Card from '../components/Card';
-import Notice from '../components/Notice';
+import FormMessage from '../components/FormMessage';
 import Text from '../components/Text';
 import useErrorText from '../hooks/useErrorText';
 import ProfileSheet from './ProfileSheet';
@@ -58,9 +57,7 @@ const ProfileScanner = ({ action, onError }) => {
       />
       <Viewfinder>
         {link?.reason ? (
-          <Card>
-            <Notice icon="alert-circle-outline" text={getErrorText(link)} />
-          </Card>
+          <FormMessage text={getErrorText(link)} />
         ) : (
           <Text color="onMediaBackground" style={styles.hint}>
             {t('friends.scan.hint')}
