@@ -34,7 +34,7 @@ export const startBackgroundRefresh = async task => {
   );
 };
 
-/** Runs `task` when Android starts the JavaScript bundle without an activity. */
+/** Runs `task` on Android while the activity is paused or does not exist. */
 export const registerHeadlessRefresh = task =>
   BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) => {
     if (timeout) {
