@@ -30,7 +30,7 @@ const convertToLevel = (meteringDb = SILENCE_DB) =>
  * nitro-sound has no interruption event. On iOS a call ends the progress events; on Android it
  * moves the app to the background, where the microphone records silence.
  */
-const watchForInterruption = onInterrupt => {
+const watchForInterruption = (sound, onInterrupt) => {
   let timer;
   let isWatching = true;
 
@@ -43,10 +43,25 @@ const watchForInterruption = onInterrupt => {
     stopWatching();
     onInterrupt();
   };
+  // On iOS, scrolling also suspends the progress events. pauseRecorder rejects only if the
+  // recorder has stopped; resuming a stopped one could overwrite its file.
+  const checkRecorder = async () => {
+    try {
+      await sound.pauseRecorder();
+      if (isWatching) {
+        await sound.resumeRecorder();
+        resetTimeout();
+      }
+    } catch {
+      if (isWatching) {
+        reportInterruption();
+      }
+    }
+  };
   const resetTimeout = () => {
     clearTimeout(timer);
     if (isWatching) {
-      timer = setTimeout(reportInterruption, PROGRESS_TIMEOUT_MS);
+      timer = setTimeout(checkRecorder, PROGRESS_TIMEOUT_MS);
     }
   };
   const subscription = AppState.addEventListener('change', state => {
@@ -67,7 +82,7 @@ const startRecording = async ({ onProgress, onInterrupt }) => {
 
   sound.setSubscriptionDuration(PROGRESS_INTERVAL_SEC);
   const uri = await sound.startRecorder(path, AUDIO_SETTINGS, IS_METERING_ENABLED);
-  const watcher = watchForInterruption(onInterrupt);
+  const watcher = watchForInterruption(sound, onInterrupt);
 
   sound.addRecordBackListener(({ currentPosition, currentMetering }) => {
     durationMs = Math.round(currentPosition);

@@ -84,11 +84,30 @@ test('a stop during start-up waits for the recorder', async () => {
 test('a call that ends the progress events at 20 s interrupts and keeps the recording', async () => {
   await recorder.start(listeners);
   sound.emit('RecordBack', { currentPosition: 20000 });
+  sound.pauseRecorder.mockRejectedValue(new Error('Recorder is not recording'));
 
-  jest.advanceTimersByTime(2000);
+  await jest.advanceTimersByTimeAsync(2000);
 
   expect(listeners.onInterrupt).toHaveBeenCalledTimes(1);
   expect(await recorder.stop()).toMatchObject({ durationMs: 20000 });
+});
+
+test('a recording continues while scrolling suspends the progress events', async () => {
+  await recorder.start(listeners);
+
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(sound.resumeRecorder).toHaveBeenCalledTimes(1);
+  expect(listeners.onInterrupt).not.toHaveBeenCalled();
+});
+
+test('a recorder that is stopped during the interruption check is not resumed', async () => {
+  await recorder.start(listeners);
+  sound.pauseRecorder.mockImplementation(() => recorder.stop());
+
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(sound.resumeRecorder).not.toHaveBeenCalled();
 });
 
 test('moving to the background interrupts once', async () => {

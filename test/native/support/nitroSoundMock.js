@@ -19,6 +19,8 @@ export const createSoundMock = () => {
     emit: (name, event) => listeners[name]?.(event),
     setSubscriptionDuration: jest.fn(),
     startRecorder: jest.fn(async path => `file://${path}`),
+    pauseRecorder: jest.fn(async () => 'Recorder paused'),
+    resumeRecorder: jest.fn(async () => 'Recorder resumed'),
     stopRecorder: jest
       .fn()
       .mockResolvedValueOnce('file:///app/cache/recording.m4a')
