@@ -3,7 +3,7 @@ import { createAudioPlayer } from './audioPlayer';
 import { createAudioRecorder } from './audioRecorder';
 import { clipboard } from './clipboard';
 import { createFirebase } from './createFirebase';
-import { device } from './device';
+import { createDevice } from './device';
 import { files } from './files';
 import { haptics } from './haptics';
 import { imagePicker } from './imagePicker';
@@ -23,7 +23,7 @@ export const createNativeServices = ({ firebaseOptions, config, pushTransport })
   storage,
   network: createNetwork(),
   appState,
-  device,
+  device: createDevice(),
   layoutDirection,
   clipboard,
   haptics,

@@ -1,6 +1,9 @@
 import { I18nManager } from 'react-native';
 import RNRestart from 'react-native-restart';
 
+// Android writes the direction to disk asynchronously, and the restart kills the process.
+const RESTART_DELAY_MS = 500;
+
 export const layoutDirection = {
   getDirection: () => (I18nManager.isRTL ? 'rtl' : 'ltr'),
 
@@ -9,6 +12,6 @@ export const layoutDirection = {
     // forceRTL(false) alone leaves a device whose language is Arabic right-to-left.
     I18nManager.allowRTL(isRightToLeft);
     I18nManager.forceRTL(isRightToLeft);
-    RNRestart.restart();
+    setTimeout(() => RNRestart.restart(), RESTART_DELAY_MS);
   },
 };

@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState, I18nManager } from 'react-native';
-import { getLocales } from 'react-native-localize';
+import { getLocales, uses24HourClock } from 'react-native-localize';
 import RNRestart from 'react-native-restart';
 
 import { appState } from '../../src/native/appState';
-import { device } from '../../src/native/device';
+import { createDevice } from '../../src/native/device';
 import { layoutDirection } from '../../src/native/layoutDirection';
 import { createNetwork } from '../../src/native/network';
 import { storage } from '../../src/native/storage';
@@ -16,7 +16,7 @@ jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
   addEventListener: jest.fn(),
 }));
-jest.mock('react-native-localize', () => ({ getLocales: jest.fn() }));
+jest.mock('react-native-localize', () => ({ getLocales: jest.fn(), uses24HourClock: jest.fn() }));
 jest.mock('react-native-restart', () => ({ restart: jest.fn() }));
 
 beforeEach(() => jest.clearAllMocks());
@@ -61,15 +61,38 @@ describe('device', () => {
   test('language tags keep the order of preference', () => {
     getLocales.mockReturnValue([{ languageTag: 'ar-MA' }, { languageTag: 'fr-FR' }]);
 
-    expect(device.getLanguageTags()).toEqual(['ar-MA', 'fr-FR']);
+    expect(createDevice().getLanguageTags()).toEqual(['ar-MA', 'fr-FR']);
+  });
+
+  test('the clock format is not read natively on each call', () => {
+    const device = createDevice();
+
+    device.uses24HourClock();
+    device.uses24HourClock();
+
+    expect(uses24HourClock).toHaveBeenCalledTimes(1);
+  });
+
+  test('the clock format is read again when the app returns from Settings', () => {
+    const emitAppState = mockAppStateEvents();
+    uses24HourClock.mockReturnValue(false);
+    const device = createDevice();
+
+    uses24HourClock.mockReturnValue(true);
+    emitAppState('active');
+
+    expect(device.uses24HourClock()).toBe(true);
   });
 });
 
 describe('layoutDirection', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
   test.each([
     ['rtl', true],
     ['ltr', false],
-  ])('%s sets allowRTL and forceRTL to %s, then restarts', (direction, expectedFlag) => {
+  ])('%s sets allowRTL and forceRTL to %s', (direction, expectedFlag) => {
     const allowRTL = jest.spyOn(I18nManager, 'allowRTL');
     const forceRTL = jest.spyOn(I18nManager, 'forceRTL');
 
@@ -77,6 +100,14 @@ describe('layoutDirection', () => {
 
     expect(allowRTL).toHaveBeenCalledWith(expectedFlag);
     expect(forceRTL).toHaveBeenCalledWith(expectedFlag);
+  });
+
+  test('the restart leaves time for the direction to be stored', () => {
+    layoutDirection.restartWithDirection('rtl');
+    expect(RNRestart.restart).not.toHaveBeenCalled();
+
+    jest.runOnlyPendingTimers();
+
     expect(RNRestart.restart).toHaveBeenCalledTimes(1);
   });
 });
