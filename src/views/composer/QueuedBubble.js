@@ -63,7 +63,7 @@ const QueuedBubble = ({ item }) => {
 
   return (
     <Bubble isOwn isLocked>
-      {replyToId && <Quote conversationId={conversationId} messageId={replyToId} />}
+      {replyToId && <Quote isOwn isLocked conversationId={conversationId} messageId={replyToId} />}
       <View>
         <CoverLayout
           isOwn

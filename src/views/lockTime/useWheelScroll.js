@@ -8,6 +8,8 @@ export const ROW_HEIGHT = 44;
 // A slow release on iOS starts no momentum and so has no end event. A pause marks every end.
 const SCROLL_IDLE_MS = 120;
 
+const isAtIndex = (offsetY, index) => Math.abs(offsetY - index * ROW_HEIGHT) < 1;
+
 /**
  * Keeps a wheel scrolled to `selectedIndex`. When the user's scroll ends on another row,
  * `chooseIndex(index)` is called and returns the index that it has selected.
@@ -21,24 +23,30 @@ const useWheelScroll = (selectedIndex, chooseIndex) => {
   const isAnimatingRef = useRef(false);
   const centeredIndex = Math.round(offsetY / ROW_HEIGHT);
 
-  const scrollToIndex = (index, animated) => {
-    const y = index * ROW_HEIGHT;
-    isAnimatingRef.current = animated && Math.abs(y - offsetY) >= 1;
-    scrollViewRef.current.scrollTo({ y, animated });
+  const jumpToSelection = () => {
+    isAnimatingRef.current = false;
+    scrollViewRef.current.scrollTo({ y: selectedIndex * ROW_HEIGHT, animated: false });
+  };
+
+  const scrollToIndex = index => {
+    if (!isAtIndex(offsetY, index)) {
+      isAnimatingRef.current = true;
+      scrollViewRef.current.scrollTo({ y: index * ROW_HEIGHT, animated: !isMotionReduced });
+    }
   };
 
   const handleSelectionChange = useEffectEvent(() => {
     if (!isDragging) {
-      scrollToIndex(selectedIndex, !isMotionReduced);
+      scrollToIndex(selectedIndex);
     }
   });
 
   const handleScrollEnd = useEffectEvent(() => {
     if (isAnimatingRef.current) {
-      scrollToIndex(selectedIndex, false);
+      // The wheel's own animation has stalled, which must not change the selection.
+      jumpToSelection();
     } else {
-      const index = centeredIndex === selectedIndex ? selectedIndex : chooseIndex(centeredIndex);
-      scrollToIndex(index, !isMotionReduced);
+      scrollToIndex(centeredIndex === selectedIndex ? selectedIndex : chooseIndex(centeredIndex));
     }
   });
 
@@ -53,7 +61,7 @@ const useWheelScroll = (selectedIndex, chooseIndex) => {
     if (!isAnimatingRef.current && Math.round(contentOffset.y / ROW_HEIGHT) !== centeredIndex) {
       haptics.trigger('selection');
     }
-    if (Math.abs(contentOffset.y - selectedIndex * ROW_HEIGHT) < 1) {
+    if (isAtIndex(contentOffset.y, selectedIndex)) {
       isAnimatingRef.current = false;
     }
     setOffsetY(contentOffset.y);
@@ -64,7 +72,7 @@ const useWheelScroll = (selectedIndex, chooseIndex) => {
     snapToInterval: ROW_HEIGHT,
     scrollEventThrottle: 32,
     onScroll: handleScroll,
-    onContentSizeChange: () => scrollToIndex(selectedIndex, false),
+    onContentSizeChange: jumpToSelection,
     onScrollBeginDrag: () => {
       isAnimatingRef.current = false;
       setIsDragging(true);
