@@ -4,6 +4,8 @@ import {
   signInWithEmailAndPassword,
 } from 'firebase/auth';
 import { doc, getDoc } from 'firebase/firestore';
+import { storeSignInCode } from '../../../functions/accounts/signInCodes.js';
+import { verifySignInCode } from '../../../functions/accounts/verifySignInCode.js';
 import { adminAuth } from '../../support/admin.js';
 import { arrangeDevice } from '../../support/arrange.js';
 import { createClient, createUser } from '../../support/clients.js';
@@ -133,6 +135,29 @@ describe('an address that another uid registered without verifying it', () => {
 
   test('allows Firestore reads from the new session', () =>
     expect(readPreferences(ownerClient)).resolves.toBeDefined());
+});
+
+test('a custom token for one address never opens the account of another', async () => {
+  const email = createEmail();
+  const { customToken } = await proveEmail(createClient(), createEmail());
+  const { user: tokenUser } = await signInWithCustomToken(createClient().auth, customToken);
+  await adminAuth.updateUser(tokenUser.uid, { email, emailVerified: false });
+
+  const { uid } = await signInByCode(createClient(), email);
+
+  expect(uid).not.toBe(tokenUser.uid);
+});
+
+test('an address that replaces the proven one during the call does not become verified', async () => {
+  const input = { email: createEmail(), code: '123456' };
+  const { uid } = await adminAuth.createUser({ email: input.email });
+  await storeSignInCode(input.email, input.code, Date.now());
+  // The call sleeps between its lookup of the address and its update of the account.
+  const clock = { now: Date.now, sleep: () => adminAuth.updateUser(uid, { email: createEmail() }) };
+
+  await verifySignInCode({ clock }, { userId: null, input });
+
+  expect(await adminAuth.getUser(uid)).toMatchObject({ email: input.email, emailVerified: true });
 });
 
 test('a user who proves their own unverified address keeps their password', async () => {
