@@ -9,7 +9,7 @@ import { createUser } from '../../support/clients.js';
 import { expectRefusal, getOutcomes } from '../../support/expectRefusal.js';
 import { objectStore } from '../../support/fakes.js';
 import { readDocument } from '../../support/readDocuments.js';
-import { waitForErasure } from '../accounts/support/deletion.js';
+import { ERASURE_TEST_TIMEOUT_MS, waitForErasure } from '../support/waitForErasure.js';
 
 let admin;
 let member;
@@ -158,18 +158,22 @@ describe('leaveGroup', () => {
     await expectRefusal(leaveGroup(admin), 'notGroup');
   });
 
-  test('deletes an empty group with its messages and media', async () => {
-    const groupPath = `conversations/${conversationId}`;
-    await arrangeMessage({ conversationId, sender: member });
-    const imageId = await arrangeMessage({ conversationId, sender: admin, kind: 'image' });
-    const { mediaKey } = await readDocument(`${groupPath}/messages/${imageId}/content/body`);
-    await leaveGroup(admin);
+  test(
+    'deletes an empty group with its messages and media',
+    async () => {
+      const groupPath = `conversations/${conversationId}`;
+      await arrangeMessage({ conversationId, sender: member });
+      const imageId = await arrangeMessage({ conversationId, sender: admin, kind: 'image' });
+      const { mediaKey } = await readDocument(`${groupPath}/messages/${imageId}/content/body`);
+      await leaveGroup(admin);
 
-    await leaveGroup(member);
+      await leaveGroup(member);
 
-    await waitForErasure(conversationId);
-    expect(await readGroup()).toBeUndefined();
-    expect(await adminFirestore.doc(groupPath).listCollections()).toEqual([]);
-    expect(await objectStore.getMetadata(mediaKey)).toBeNull();
-  });
+      await waitForErasure(conversationId);
+      expect(await readGroup()).toBeUndefined();
+      expect(await adminFirestore.doc(groupPath).listCollections()).toEqual([]);
+      expect(await objectStore.getMetadata(mediaKey)).toBeNull();
+    },
+    ERASURE_TEST_TIMEOUT_MS,
+  );
 });

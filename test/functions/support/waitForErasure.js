@@ -1,0 +1,20 @@
+import { adminFirestore } from '../../support/admin.js';
+import { waitUntil } from '../../support/waitUntil.js';
+
+// The emulator queues the job's trigger behind the triggers of every other test file.
+const ERASURE_TIMEOUT_MS = 120_000;
+
+export const ERASURE_TEST_TIMEOUT_MS = ERASURE_TIMEOUT_MS + 60_000;
+
+/** Waits until the deletion job of an account or a conversation has finished its first pass. */
+export const waitForErasure = targetId =>
+  waitUntil(
+    async () => {
+      const jobs = await adminFirestore
+        .collection('deletionJobs')
+        .where('targetId', '==', targetId)
+        .get();
+      return jobs.docs[0]?.get('erasedAt');
+    },
+    { timeoutMs: ERASURE_TIMEOUT_MS },
+  );
