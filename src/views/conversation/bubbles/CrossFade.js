@@ -3,6 +3,8 @@ import { Animated, Easing, StyleSheet } from 'react-native';
 
 import { FADE_DURATION_MS } from './useReveal';
 
+const MAX_CONTENT_HEIGHT = 100000;
+
 /**
  * Shows `cover` or `content`, and both while `isFading`. The height then moves from one's to the
  * other's, so that the neighboring rows do not jump.
@@ -34,7 +36,7 @@ const CrossFade = ({ cover, content, isFading, progress, isAlignedToEnd }) => {
         outputRange: [coverSize.height, contentHeight ?? coverSize.height],
       }),
     },
-    content: { opacity: progress },
+    content: [styles.fadingContent, { opacity: progress }],
     cover: [
       styles.fadingCover,
       isAlignedToEnd ? styles.atEnd : styles.atStart,
@@ -70,6 +72,8 @@ const CrossFade = ({ cover, content, isFading, progress, isAlignedToEnd }) => {
 
 const styles = StyleSheet.create({
   container: { justifyContent: 'flex-end' },
+  // Yoga limits text to a parent's fixed height. This margin lifts the limit and moves nothing.
+  fadingContent: { marginTop: -MAX_CONTENT_HEIGHT },
   fadingCover: { position: 'absolute', bottom: 0, pointerEvents: 'none' },
   atStart: { start: 0 },
   atEnd: { end: 0 },

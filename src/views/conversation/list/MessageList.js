@@ -13,7 +13,9 @@ import UnlockedPill from './UnlockedPill';
 // A row that is fully visible always counts, and a partly visible one from this share of the list.
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 12 };
 const NEAR_LATEST_OFFSET = 120;
-const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: NEAR_LATEST_OFFSET };
+// Only for a list that is scrolled up. With an anchor, a new row suspends viewability until the
+// next scroll event, and Android sends none for content that fits the screen.
+const SCROLL_ANCHOR = { minIndexForVisible: 0 };
 const PREFETCH_ROW_COUNT = 8;
 
 /** A message counts as shown while it is in the viewport and `isActive` is true. */
@@ -96,7 +98,7 @@ const MessageList = ({
         contentContainerStyle={styles.content}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={SCROLL_ANCHOR}
+        maintainVisibleContentPosition={isNearLatest ? undefined : SCROLL_ANCHOR}
         windowSize={11}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={handleViewableItemsChanged}
