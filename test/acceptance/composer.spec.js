@@ -170,8 +170,9 @@ test('dragging along a waveform seeks', async ({ openPhone }) => {
   const { x, y, width } = await seekBar.boundingBox();
 
   await page.mouse.down();
-  await page.mouse.move(x + width * 0.6, y + 20, { steps: 5 });
+  await page.mouse.move(x + width * 0.6, y + 20, { steps: 20 });
   await page.mouse.up();
 
   await expect(seekBar).toHaveAttribute('aria-valuetext', '0:03 / 0:06');
+  await expect(page.getByRole('button', { name: 'Cancel reply' })).toBeHidden();
 });

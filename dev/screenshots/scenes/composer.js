@@ -49,6 +49,15 @@ export const scenes = {
     await phone.page.getByText(t('time.tomorrow'), { exact: true }).click();
   },
 
+  twelveHourPicker: async ({ openPhone, t }) => {
+    const { page, evaluate } = await openConversation(openPhone);
+    await evaluate(({ device }) => {
+      device.uses24HourClock = () => false;
+    });
+    await openLockTimePicker(page, t);
+    await page.getByRole('tab', { name: t('composer.picker.modes.unlockTime') }).click();
+  },
+
   photoDraft: async ({ openPhone, t }) => {
     const phone = await openConversation(openPhone);
     await attachPhoto(phone.page, t);

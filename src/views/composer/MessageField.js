@@ -15,7 +15,9 @@ import PhotoButton from './PhotoButton';
 // Far above the message limit, so that a long paste is kept, and far below a storage key's limit.
 const MAX_DRAFT_LENGTH = 100000;
 const MAX_LINE_COUNT = 5;
-const VERTICAL_PADDING = (MIN_TOUCH_TARGET - typography.body.lineHeight) / 2;
+// Scrolled text runs over an input's padding, so most of the spacing is a margin.
+const MARGIN = 8;
+const PADDING = (MIN_TOUCH_TARGET - typography.body.lineHeight) / 2 - MARGIN;
 
 /** `isCovered` is true under the recording bar. The field stays mounted to keep the keyboard. */
 const MessageField = ({ conversationId, isCovered }) => {
@@ -48,6 +50,7 @@ const MessageField = ({ conversationId, isCovered }) => {
         multiline
         aria-label={t('composer.message')}
         placeholder={t('composer.message')}
+        hitSlop={MARGIN}
         maxLength={MAX_DRAFT_LENGTH}
         tabIndex={isCovered ? -1 : 0}
         value={text}
@@ -63,16 +66,17 @@ const styles = StyleSheet.create({
   field: {
     flexDirection: 'row',
     alignItems: 'flex-end',
-    paddingEnd: 4,
+    paddingEnd: 6,
     borderRadius: MIN_TOUCH_TARGET / 2,
   },
   input: {
     flex: 1,
-    minHeight: MIN_TOUCH_TARGET,
-    maxHeight: MAX_LINE_COUNT * typography.body.lineHeight + 2 * VERTICAL_PADDING,
+    minHeight: MIN_TOUCH_TARGET - 2 * MARGIN,
+    maxHeight: MAX_LINE_COUNT * typography.body.lineHeight + 2 * PADDING,
+    marginVertical: MARGIN,
     marginStart: 16,
-    paddingTop: VERTICAL_PADDING,
-    paddingBottom: VERTICAL_PADDING,
+    paddingTop: PADDING,
+    paddingBottom: PADDING,
     lineHeight: typography.body.lineHeight,
   },
   leftToRight: { textAlign: 'left' },

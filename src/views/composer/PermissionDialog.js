@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../AppContext';
 import Button from '../components/Button';
@@ -25,7 +26,11 @@ const PermissionDialog = ({ name, isOpen, onRequest, onClose }) => {
       description={t(`composer.permissions.${name}.description`)}
       onClose={onClose}>
       {onRequest && (
-        <Button label={t('composer.permissions.allow')} onPress={closeAndRun(onRequest)} />
+        <Button
+          label={t('composer.permissions.allow')}
+          onPress={closeAndRun(onRequest)}
+          style={styles.allowButton}
+        />
       )}
       <DialogButtons
         label={t('common.openSettings')}
@@ -37,5 +42,9 @@ const PermissionDialog = ({ name, isOpen, onRequest, onClose }) => {
     </Dialog>
   );
 };
+
+const styles = StyleSheet.create({
+  allowButton: { marginTop: 8, marginBottom: -12 },
+});
 
 export default PermissionDialog;

@@ -55,6 +55,7 @@ const SlideHint = ({ slideOffset }) => {
         variant="secondary"
         color="onPrimaryContainer"
         numberOfLines={1}
+        adjustsFontSizeToFit
         style={styles.hintText}>
         {t('composer.voice.slideToCancel')}
       </Text>

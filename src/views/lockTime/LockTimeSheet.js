@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { SECOND_MS } from '../../time/durations';
 import { getUnlockAt } from '../../time/lockRange';
@@ -42,7 +42,7 @@ const LockTimePicker = ({ initialLock, confirmLabel, onConfirm }) => {
 
   return (
     <>
-      <ScrollView bounces={false} contentContainerStyle={styles.section}>
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <DurationPresets selectedMs={isDuration ? durationMs : null} onSelect={selectDuration} />
         <ModeTabs selectedMode={mode} onSelect={selectMode} />
         {isDuration ? (
@@ -50,11 +50,9 @@ const LockTimePicker = ({ initialLock, confirmLabel, onConfirm }) => {
         ) : (
           <UnlockTimeWheels unlockAt={unlockAt} nowMs={nowMs} onChange={setChosenUnlockAt} />
         )}
-      </ScrollView>
-      <View style={[styles.section, styles.footer]}>
         <UnlockSummary unlockAt={unlockAt} nowMs={nowMs} />
-        <Button label={confirmLabel} onPress={confirm} />
-      </View>
+      </ScrollView>
+      <Button label={confirmLabel} onPress={confirm} style={styles.button} />
     </>
   );
 };
@@ -84,8 +82,8 @@ const LockTimeSheet = ({ isOpen, lock, confirmLabel, onConfirm, onClose }) => {
 };
 
 const styles = StyleSheet.create({
-  section: { gap: 12, paddingHorizontal: 16 },
-  footer: { paddingTop: 12 },
+  content: { gap: 12, paddingHorizontal: 16 },
+  button: { marginHorizontal: 16, marginTop: 12 },
 });
 
 export default LockTimeSheet;

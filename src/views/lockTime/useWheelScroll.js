@@ -70,7 +70,8 @@ const useWheelScroll = (selectedIndex, chooseIndex) => {
   const scrollViewProps = {
     ref: scrollViewRef,
     snapToInterval: ROW_HEIGHT,
-    scrollEventThrottle: 32,
+    // With a larger value, Android drops events, including the last one.
+    scrollEventThrottle: 16,
     onScroll: handleScroll,
     onContentSizeChange: jumpToSelection,
     onScrollBeginDrag: () => {

@@ -1,6 +1,7 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { MIN_TOUCH_TARGET } from '../../assets/theme';
 import { resampleLevels } from '../../media/waveform';
@@ -10,49 +11,33 @@ import Waveform from './Waveform';
 
 const BAR_PITCH = 6;
 const DRAG_THRESHOLD = 6;
+// Shorter than the long press that opens a message's actions.
+const MAX_TAP_DURATION_MS = 250;
 const ADJUSTMENT_STEP_MS = 5 * SECOND_MS;
 
 const clamp = (value, maxValue) => Math.min(Math.max(value, 0), maxValue);
 
 /** A waveform that seeks on a tap, at the end of a horizontal drag, or from a screen reader. */
-const SeekBar = ({ waveform, color, positionMs, durationMs, valueText, onSeek, onLongPress }) => {
+const SeekBar = ({ waveform, color, positionMs, durationMs, valueText, onSeek }) => {
   const { t } = useTranslation();
   const [width, setWidth] = useState(0);
   const [dragPositionMs, setDragPositionMs] = useState(null);
-  const touchStartRef = useRef(null);
 
-  const getPositionMs = pageX => {
-    const touchStart = touchStartRef.current;
-    const x = touchStart.locationX + pageX - touchStart.pageX;
-    return Math.round((clamp(x, width) / width) * durationMs);
-  };
+  const getPositionMs = x => Math.round((clamp(x, width) / width) * durationMs);
 
-  const responderProps = {
-    onStartShouldSetResponderCapture: ({ nativeEvent: { locationX, pageX, pageY } }) => {
-      touchStartRef.current = { locationX, pageX, pageY };
-      return false;
-    },
-    onMoveShouldSetResponderCapture: ({ nativeEvent: { pageX, pageY } }) => {
-      const touchStart = touchStartRef.current;
-      const minDistance = Math.max(Math.abs(pageY - touchStart?.pageY), DRAG_THRESHOLD);
-      return Math.abs(pageX - touchStart?.pageX) > minDistance;
-    },
-    onResponderMove: ({ nativeEvent }) => setDragPositionMs(getPositionMs(nativeEvent.pageX)),
-    onResponderRelease: ({ nativeEvent }) => {
-      onSeek(getPositionMs(nativeEvent.pageX));
-      touchStartRef.current = null;
-      setDragPositionMs(null);
-    },
-    onResponderTerminationRequest: () => false,
-    onResponderTerminate: () => setDragPositionMs(null),
-  };
+  // A native pan that activates before the row's swipe to reply does, and so cancels it.
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .failOffsetY([-2 * DRAG_THRESHOLD, 2 * DRAG_THRESHOLD])
+    .onUpdate(({ x }) => setDragPositionMs(getPositionMs(x)))
+    .onEnd(({ x }, isSuccessful) => isSuccessful && onSeek(getPositionMs(x)))
+    .onFinalize(() => setDragPositionMs(null));
 
-  const handlePress = () => {
-    if (touchStartRef.current) {
-      onSeek(getPositionMs(touchStartRef.current.pageX));
-      touchStartRef.current = null;
-    }
-  };
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDuration(MAX_TAP_DURATION_MS)
+    .onStart(({ x }) => onSeek(getPositionMs(x)));
 
   const adjustableProps = getAdjustableProps({
     label: t('media.seek'),
@@ -63,30 +48,24 @@ const SeekBar = ({ waveform, color, positionMs, durationMs, valueText, onSeek, o
   });
 
   return (
-    <View
-      {...adjustableProps}
-      {...responderProps}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      style={styles.bar}>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={handlePress}
-        onLongPress={onLongPress}
-        style={styles.target}>
+    <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
+      <View
+        {...adjustableProps}
+        collapsable={false}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        style={styles.bar}>
         <Waveform
           samples={resampleLevels(waveform, Math.floor(width / BAR_PITCH))}
           progress={(dragPositionMs ?? positionMs) / durationMs}
           color={color}
         />
-      </Pressable>
-    </View>
+      </View>
+    </GestureDetector>
   );
 };
 
 const styles = StyleSheet.create({
-  bar: { flex: 1 },
-  target: { height: MIN_TOUCH_TARGET, justifyContent: 'center' },
+  bar: { flex: 1, height: MIN_TOUCH_TARGET, justifyContent: 'center' },
 });
 
 export default SeekBar;

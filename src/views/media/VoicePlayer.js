@@ -53,7 +53,6 @@ const VoicePlayer = ({ loadUri, durationSec, waveform, isOwn, footer, ...buttonP
           durationMs={durationMs}
           valueText={position}
           onSeek={seek}
-          onLongPress={buttonProps.onLongPress}
         />
       </LeftToRightRow>
       <View style={styles.caption}>

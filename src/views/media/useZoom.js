@@ -45,6 +45,7 @@ const useZoom = ({ photoSize, viewport, onDismiss }) => {
   const getCenteredPoint = (x, y) => ({ x: x - viewport.width / 2, y: y - viewport.height / 2 });
 
   const pinch = Gesture.Pinch()
+    .withTestId('photoPinch')
     .runOnJS(true)
     .onChange(({ scaleChange, focalX, focalY }) =>
       setZoom(scaleZoom(zoomRef.current, scaleChange, getCenteredPoint(focalX, focalY))),

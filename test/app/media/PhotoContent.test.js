@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { networkChanged } from '../../../src/redux/connection/connectionSlice';
 import PhotoContent from '../../../src/views/media/PhotoContent';
@@ -40,6 +41,22 @@ test('a tap opens the viewer, which zooms without a gesture', async () => {
   await pressButton('Open photo');
 
   await pressButton('Zoom in');
+
+  expect(screen.getByRole('button', { name: 'Zoom out' })).toBeOnTheScreen();
+});
+
+test('a pinch zooms the viewer', async () => {
+  await renderPhoto();
+  await pressButton('Open photo');
+
+  act(() =>
+    fireGestureHandler(getByGestureTestId('photoPinch'), [
+      { scale: 1 },
+      { scale: 1 },
+      { scale: 2 },
+      { scale: 2 },
+    ]),
+  );
 
   expect(screen.getByRole('button', { name: 'Zoom out' })).toBeOnTheScreen();
 });
