@@ -12,7 +12,7 @@ const CLAIM_LIFETIME_MS = 2 * UPLOAD_LIFETIME_MS;
 /** Retries failed removals, and removes the uploads that no message used within a day. */
 export const cleanUpMedia = async ({ objectStore, clock }) => {
   const nowMs = clock.now();
-  await retryMediaRemovals(objectStore);
+  await retryMediaRemovals(objectStore, nowMs);
   await removeObjectsByPrefix(
     objectStore,
     UPLOADS_PREFIX,

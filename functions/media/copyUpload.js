@@ -2,8 +2,11 @@ import { createRefusal } from '../callables/createRefusal.js';
 import { ERROR_REASONS } from '../shared/errorReasons.js';
 import { callObjectStore } from './callObjectStore.js';
 import { createMediaKey, getUploadPrefix } from './mediaKeys.js';
-import { removeMedia } from './removeMedia.js';
+import { completeMediaRemovals, scheduleMediaRemoval } from './removeMedia.js';
 import { validateMediaFile } from './validateMediaFile.js';
+
+// Longer than a send can run.
+const UNUSED_COPY_LIFETIME_MS = 60 * 60 * 1000;
 
 export const assertUploadIsClaimable = (userId, uploadKey, claimSnapshot) => {
   if (!uploadKey.startsWith(getUploadPrefix(userId))) {
@@ -23,10 +26,13 @@ export const assertUploadIsClaimable = (userId, uploadKey, claimSnapshot) => {
 };
 
 /**
- * Copies an upload to a key that the client does not know, and returns that key. It validates the
- * copy, because the upload link can overwrite the original until it expires.
+ * Copies an upload to a key that the client does not know. It validates the copy, because the
+ * upload link can overwrite the original until it expires.
+ *
+ * Returns the copy's scheduled removal, `{ key, ref }`. The message's commit cancels it, so an
+ * interrupted send leaves no object behind.
  */
-export const copyUpload = (objectStore, userId, { mediaKey: uploadKey, kind }) =>
+export const copyUpload = ({ objectStore, clock }, userId, { mediaKey: uploadKey, kind }) =>
   callObjectStore(userId, async () => {
     if (!(await objectStore.getMetadata(uploadKey))) {
       throw createRefusal(
@@ -35,13 +41,16 @@ export const copyUpload = (objectStore, userId, { mediaKey: uploadKey, kind }) =
         'no file is stored at mediaKey',
       );
     }
-    const mediaKey = createMediaKey(userId);
+    const removal = await scheduleMediaRemoval(
+      createMediaKey(userId),
+      clock.now() + UNUSED_COPY_LIFETIME_MS,
+    );
     try {
-      await objectStore.copy(uploadKey, mediaKey);
-      await validateMediaFile(objectStore, mediaKey, kind);
-      return mediaKey;
+      await objectStore.copy(uploadKey, removal.key);
+      await validateMediaFile(objectStore, removal.key, kind);
+      return removal;
     } catch (error) {
-      await removeMedia(objectStore, mediaKey);
+      await completeMediaRemovals(objectStore, [removal]);
       throw error;
     }
   });

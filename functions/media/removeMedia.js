@@ -1,4 +1,4 @@
-import { getFirestore } from 'firebase-admin/firestore';
+import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 
 import { logFailure } from '../callables/logFailure.js';
 import { deleteDocuments, forEachPage, PAGE_SIZE } from '../firestore/pages.js';
@@ -10,6 +10,12 @@ const getRemovalQueue = () => getFirestore().collection('mediaRemovals');
 export const queueMediaRemoval = (batch, key) => {
   const ref = getRemovalQueue().doc();
   batch.create(ref, { key });
+  return { ref, key };
+};
+
+/** Queues a removal that `retryMediaRemovals` skips until `notBeforeMs`. Deleting `ref` cancels it. */
+export const scheduleMediaRemoval = async (key, notBeforeMs) => {
+  const ref = await getRemovalQueue().add({ key, notBefore: Timestamp.fromMillis(notBeforeMs) });
   return { ref, key };
 };
 
@@ -26,11 +32,13 @@ export const completeMediaRemovals = async (objectStore, removals) => {
   }
 };
 
-export const retryMediaRemovals = objectStore =>
+export const retryMediaRemovals = (objectStore, nowMs) =>
   forEachPage(getRemovalQueue(), snapshots =>
     completeMediaRemovals(
       objectStore,
-      snapshots.map(snapshot => ({ ref: snapshot.ref, key: snapshot.get('key') })),
+      snapshots
+        .filter(snapshot => (snapshot.get('notBefore')?.toMillis() ?? 0) <= nowMs)
+        .map(snapshot => ({ ref: snapshot.ref, key: snapshot.get('key') })),
     ),
   );
 

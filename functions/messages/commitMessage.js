@@ -6,7 +6,8 @@ import { getReceiptId } from '../shared/ids.js';
 import { buildLastMessageFields } from './lastMessage.js';
 
 /**
- * Writes a message, its content, receipts, upload claim and conversation summary atomically.
+ * Writes a message, its content, receipts, upload claim and conversation summary atomically,
+ * and cancels the scheduled removal of its media.
  * Rejects with ALREADY_EXISTS when a concurrent call took `messageId` or `uploadKey`.
  */
 export const commitMessage = ({
@@ -16,6 +17,7 @@ export const commitMessage = ({
   content,
   receiptUserIds,
   uploadKey,
+  mediaRemovalRef,
 }) => {
   const conversationRef = getConversationRef(conversationId);
   const messageRef = getMessageRef(conversationId, messageId);
@@ -45,6 +47,7 @@ export const commitMessage = ({
       messageId,
       createdAt,
     });
+    batch.delete(mediaRemovalRef);
   }
   batch.update(conversationRef, buildLastMessageFields(messageId, message));
   return batch.commit();

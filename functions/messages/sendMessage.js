@@ -3,7 +3,7 @@ import { GrpcStatus, Timestamp } from 'firebase-admin/firestore';
 import { createRefusal } from '../callables/createRefusal.js';
 import { parseInput } from '../callables/parseInput.js';
 import { assertUploadIsClaimable, copyUpload } from '../media/copyUpload.js';
-import { removeMedia } from '../media/removeMedia.js';
+import { completeMediaRemovals, removeMedia } from '../media/removeMedia.js';
 import { ERROR_REASONS } from '../shared/errorReasons.js';
 import { lockDurationSchema } from '../shared/schemas/messages.js';
 import { commitMessage } from './commitMessage.js';
@@ -11,7 +11,7 @@ import { loadSendState } from './loadSendState.js';
 import { canSeeMessage, requireMembership } from './messageAccess.js';
 import { pickContent } from './messageContent.js';
 
-// A commit that fails with one of these lost a race, and is known to have written nothing.
+// After one of these, a commit can no longer take effect.
 const CONFLICT_CODES = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.NOT_FOUND];
 
 const buildResponse = (messageId, { senderId, kind, replyToId, createdAt, unlockAt }) => ({
@@ -75,7 +75,7 @@ const buildMessage = ({ userId, input }, nowMs) => ({
   unlockNotifiedAt: null,
 });
 
-const storeMessage = async (context, state, message, content) => {
+const storeMessage = async (context, state, { message, content, mediaRemovalRef }) => {
   const { conversationId, messageId, mediaKey } = context.input;
   const memberIds = state.conversationSnapshot.get('memberIds');
   await commitMessage({
@@ -85,17 +85,21 @@ const storeMessage = async (context, state, message, content) => {
     content,
     receiptUserIds: memberIds.filter(memberId => !state.blockerIds.includes(memberId)),
     uploadKey: mediaKey,
+    mediaRemovalRef,
   });
 };
 
-const storeMediaMessage = async (objectStore, context, state, message) => {
+const storeMediaMessage = async (services, context, state, message) => {
+  const { objectStore } = services;
   const { userId, input } = context;
-  const mediaKey = await copyUpload(objectStore, userId, input);
+  const removal = await copyUpload(services, userId, input);
+  const content = { ...pickContent(input), mediaKey: removal.key };
   try {
-    await storeMessage(context, state, message, { ...pickContent(input), mediaKey });
+    await storeMessage(context, state, { message, content, mediaRemovalRef: removal.ref });
   } catch (error) {
-    if (CONFLICT_CODES.includes(error.code)) {
-      await removeMedia(objectStore, mediaKey);
+    // The SDK repeats a commit whose response was lost, and then conflicts with its own writes.
+    if (CONFLICT_CODES.includes(error.code) && (await removal.ref.get()).exists) {
+      await completeMediaRemovals(objectStore, [removal]);
     }
     throw error;
   }
@@ -113,18 +117,18 @@ const resolveFailedSend = async (context, error) => {
 };
 
 /** Idempotent on `messageId`. `state` is the result of `loadSendState`. */
-export const sendMessage = async ({ objectStore, clock }, context, state) => {
+export const sendMessage = async (services, context, state) => {
   const { input } = context;
   if (isRetry(context, state)) {
     return buildResponse(input.messageId, state.messageSnapshot.data());
   }
   assertCanSend(context, state);
-  const message = buildMessage(context, clock.now());
+  const message = buildMessage(context, services.clock.now());
   try {
     if (input.mediaKey) {
-      await storeMediaMessage(objectStore, context, state, message);
+      await storeMediaMessage(services, context, state, message);
     } else {
-      await storeMessage(context, state, message, pickContent(input));
+      await storeMessage(context, state, { message, content: pickContent(input) });
     }
   } catch (error) {
     return resolveFailedSend(context, error);
