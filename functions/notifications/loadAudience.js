@@ -5,12 +5,9 @@ import { canSeeMessage } from '../messages/messageAccess.js';
 const getSettingsRef = (userId, conversationId) =>
   getUserRef(userId).collection('conversationSettings').doc(conversationId);
 
-/**
- * Returns `{ userId, isMuted, messages }` for each current member who receives any of `messages`:
- * those sent by someone else, after the member joined, whom the member does not block.
- */
-export const loadAudience = async (conversation, messages) => {
-  const members = conversation.memberIds
+/** Returns `{ userId, messages }` for each current member who can see another sender's message. */
+export const listRecipients = (conversation, messages) =>
+  conversation.memberIds
     .map(userId => ({
       userId,
       messages: messages.filter(
@@ -19,6 +16,12 @@ export const loadAudience = async (conversation, messages) => {
     }))
     .filter(member => member.messages.length > 0);
 
+/**
+ * Returns `{ userId, isMuted, messages }` for each current member who receives any of `messages`:
+ * those sent by someone else, after the member joined, whom the member does not block.
+ */
+export const loadAudience = async (conversation, messages) => {
+  const members = listRecipients(conversation, messages);
   const snapshots = await getDocuments(
     members.flatMap(member => [
       getSettingsRef(member.userId, conversation.id),

@@ -2,7 +2,7 @@ import { getConversationRef } from '../firestore/references.js';
 import { getUnlockNotificationId } from '../shared/ids.js';
 import { buildUnlockText } from '../shared/notificationText.js';
 import { buildMessagePushData } from './buildMessagePushData.js';
-import { loadAudience } from './loadAudience.js';
+import { listRecipients, loadAudience } from './loadAudience.js';
 import { loadDisplayNames } from './loadDisplayNames.js';
 import { loadPushTargets } from './loadPushTargets.js';
 import { sendPush } from './sendPush.js';
@@ -31,8 +31,18 @@ const buildUnlockPush = (conversation, displayNames, { userId, locale, messages 
 };
 
 const loadRemainingTargets = async (conversation, messages) => {
-  const audience = await loadAudience(conversation, [...messages].sort(compareByUnlockOrder));
-  const targets = await loadPushTargets(audience.filter(member => !member.isMuted));
+  // Devices load beside the audience and not after it, which saves a round trip at unlockAt.
+  const [audience, recipientTargets] = await Promise.all([
+    loadAudience(conversation, [...messages].sort(compareByUnlockOrder)),
+    loadPushTargets(listRecipients(conversation, messages)),
+  ]);
+  const targets = audience
+    .filter(member => !member.isMuted)
+    .flatMap(member =>
+      recipientTargets
+        .filter(target => target.userId === member.userId)
+        .map(target => ({ ...target, messages: member.messages })),
+    );
   return targets.filter(target =>
     target.messages.some(message => !message.pushedDevicePaths.includes(target.device.ref.path)),
   );
