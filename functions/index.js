@@ -9,7 +9,8 @@ import { readConfiguration, SECRETS } from './configuration.js';
 import { createFunctions } from './createFunctions.js';
 
 initializeApp();
-setGlobalOptions({ secrets: Object.values(SECRETS) });
+// An instance serves up to 80 calls at once, and each sign-in code hash takes 16 MiB.
+setGlobalOptions({ memory: '512MiB', secrets: Object.values(SECRETS) });
 
 // Functions are declared at load time, but configuration exists only at run time. onInit fills in
 // the adapters before an instance handles its first event.

@@ -28,6 +28,16 @@ test('the entry exports every function by name', () => {
   expect(Object.keys(deployedFunctions).sort()).toEqual(Object.keys(createFunctions({})).sort());
 });
 
+test('every function is bound to the secrets that its initialization reads', () => {
+  const boundSecrets = Object.values(deployedFunctions).map(({ __endpoint }) =>
+    __endpoint.secretEnvironmentVariables.map(secret => secret.key).join(),
+  );
+
+  expect(new Set(boundSecrets)).toEqual(
+    new Set(['S3_ACCESS_KEY,S3_SECRET_KEY,PUSH_GATEWAY_SECRET,SMTP_PASSWORD']),
+  );
+});
+
 test('a configured entry handles a call', async () => {
   expect(await deployedFunctions.serverTime.run({ data: null })).toEqual({
     serverTime: expect.any(Number),
