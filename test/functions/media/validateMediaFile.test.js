@@ -15,8 +15,22 @@ const encodeBox = (type, ...children) => {
   return Buffer.concat([encodeIntegers(8 + payload.length), Buffer.from(type), payload]);
 };
 
-/** An MP4 file with its "moov" box after the audio, as Android's recorder writes it. */
-const buildMp4 = ({ durationSec = 10, codecs = ['mp4a'], audioSizeBytes = 100 } = {}) => {
+/** A box whose size field has 64 bits. */
+const encodeLargeBox = (type, payload) =>
+  Buffer.concat([
+    encodeIntegers(1),
+    Buffer.from(type),
+    encodeIntegers(0, 16 + payload.length),
+    payload,
+  ]);
+
+/** An MP4 file. `layout` lists the boxes after "ftyp". */
+const buildMp4 = ({
+  durationSec = 10,
+  codecs = ['mp4a'],
+  audioSizeBytes = 100,
+  layout = ['mdat', 'moov'],
+} = {}) => {
   const buildTrack = codec => {
     const mediaHeader = encodeBox(
       'mdhd',
@@ -28,10 +42,15 @@ const buildMp4 = ({ durationSec = 10, codecs = ['mp4a'], audioSizeBytes = 100 } 
       encodeBox('mdia', mediaHeader, encodeBox('minf', encodeBox('stbl', descriptions))),
     );
   };
+  const boxes = {
+    free: encodeBox('free', Buffer.alloc(3000)),
+    mdat: encodeBox('mdat', Buffer.alloc(audioSizeBytes)),
+    largeMdat: encodeLargeBox('mdat', Buffer.alloc(audioSizeBytes)),
+    moov: encodeBox('moov', ...codecs.map(buildTrack)),
+  };
   return Buffer.concat([
     encodeBox('ftyp', Buffer.from('M4A ')),
-    encodeBox('mdat', Buffer.alloc(audioSizeBytes)),
-    encodeBox('moov', ...codecs.map(buildTrack)),
+    ...layout.map(name => boxes[name]),
   ]);
 };
 
@@ -55,6 +74,12 @@ test.each([
   ['a JPEG', 'image', buildJpeg(100)],
   ['a PNG', 'image', PNG.sync.write(new PNG({ width: 1, height: 1 }))],
   ['an encoded voice note', 'voice', readVoiceNoteBytes()],
+  ['a recording with moov first', 'voice', buildMp4({ layout: ['moov', 'free', 'mdat'] })],
+  [
+    'a recording with moov after a 64-bit mdat',
+    'voice',
+    buildMp4({ layout: ['free', 'largeMdat', 'moov'] }),
+  ],
   ['a recording stopped just after 120 s', 'voice', buildMp4({ durationSec: 120.5 })],
 ])('%s is accepted', async (_description, kind, bytes) => {
   await expect(validateBytes(kind, bytes)).resolves.toBeDefined();
