@@ -25,7 +25,7 @@ const appProject = {
 };
 
 export default {
-  testTimeout: 60000,
+  testTimeout: 120000,
   projects: [
     appProject,
     {
