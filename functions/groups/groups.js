@@ -1,4 +1,6 @@
-import { getFirestore, Timestamp } from 'firebase-admin/firestore';
+import { createHash, randomUUID } from 'node:crypto';
+
+import { getFirestore, GrpcStatus, Timestamp } from 'firebase-admin/firestore';
 
 import { assertHasProfile } from '../accounts/userChecks.js';
 import { createRefusal } from '../callables/createRefusal.js';
@@ -8,7 +10,16 @@ import { assertFriends } from '../friends/friendships.js';
 import { ERROR_REASONS } from '../shared/errorReasons.js';
 import { assertGroupAdmin } from './groupChecks.js';
 
-export const createGroup = async ({ clock }, { userId, account, input: { name, memberIds } }) => {
+// The id is derived, so that a client cannot name another user's conversation.
+const getGroupId = (userId, input) =>
+  createHash('sha256')
+    .update(JSON.stringify([userId, input]))
+    .digest('hex')
+    .slice(0, 32);
+
+/** A retry with the same `requestId`, name and members returns the first call's group. */
+export const createGroup = async ({ clock }, { userId, account, input }) => {
+  const { name, memberIds, requestId = randomUUID() } = input;
   assertHasProfile(account);
   if (memberIds.includes(userId)) {
     throw createRefusal(
@@ -22,18 +33,22 @@ export const createGroup = async ({ clock }, { userId, account, input: { name, m
   );
   friendships.forEach((friendship, index) => assertFriends(friendship, memberIds[index]));
 
-  const groupRef = await getFirestore()
-    .collection('conversations')
-    .add(
-      buildConversation({
-        type: 'group',
-        name,
-        adminId: userId,
-        memberIds: [userId, ...memberIds],
-        createdAt: Timestamp.fromMillis(clock.now()),
-      }),
-    );
-  return { conversationId: groupRef.id };
+  const conversationId = getGroupId(userId, [requestId, name, memberIds]);
+  const group = buildConversation({
+    type: 'group',
+    name,
+    adminId: userId,
+    memberIds: [userId, ...memberIds],
+    createdAt: Timestamp.fromMillis(clock.now()),
+  });
+  try {
+    await getConversationRef(conversationId).create(group);
+  } catch (error) {
+    if (error.code !== GrpcStatus.ALREADY_EXISTS) {
+      throw error;
+    }
+  }
+  return { conversationId };
 };
 
 export const renameGroup = ({ userId, input: { conversationId, name } }) =>

@@ -32,7 +32,11 @@ export const memberIdsSchema = Joi.array()
     ),
   );
 
-export const createGroupSchema = Joi.object({ name: groupNameSchema, memberIds: memberIdsSchema });
+export const createGroupSchema = Joi.object({
+  name: groupNameSchema,
+  memberIds: memberIdsSchema,
+  requestId: documentIdSchema.optional(),
+});
 
 /** The input of addMember and removeMember. */
 export const memberReferenceSchema = Joi.object({

@@ -1,8 +1,8 @@
 /** Resolves to the id of the new conversation. `memberIds` excludes the signed-in user. */
 export const createGroup =
-  (name, memberIds) =>
+  ({ name, memberIds, requestId }) =>
   async (_dispatch, _getState, { callFunction }) =>
-    (await callFunction('createGroup', { name, memberIds })).conversationId;
+    (await callFunction('createGroup', { name, memberIds, requestId })).conversationId;
 
 /**
  * Stops at the first refusal. The calls are serial because each is a transaction on the same

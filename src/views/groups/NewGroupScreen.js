@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { v4 as createUuid } from 'uuid';
 
 import { groupNameSchema } from '../../../functions/shared/schemas/fields.js';
 import { selectFriendIds, selectFriendshipsCollection } from '../../redux/friends/friendshipsSlice';
@@ -26,12 +28,15 @@ const NewGroupForm = ({ friendIds }) => {
   const dispatch = useDispatch();
   const openConversation = useOpenConversation();
   const selection = useMemberSelection(friendIds, CREATOR_COUNT);
+  // The same id on each attempt keeps a retry after a lost response from creating a second group.
+  const [requestId] = useState(() => createUuid());
   const nameField = useFormField(groupNameSchema);
   const { avatar } = useConversationIdentity({ type: 'group', name: nameField.text.trim() });
 
   const submit = async () => {
     if (nameField.validate()) {
-      openConversation(await dispatch(createGroup(nameField.value, selection.selectedIds)));
+      const group = { name: nameField.value, memberIds: selection.selectedIds, requestId };
+      openConversation(await dispatch(createGroup(group)));
     }
   };
 

@@ -76,6 +76,7 @@ test('creates the group and opens it', async () => {
   expect(callFunction).toHaveBeenCalledWith('createGroup', {
     name: '⚽ Cup final',
     memberIds: [ANA.id],
+    requestId: expect.any(String),
   });
   expect(screen.getByText('Conversation created')).toBeOnTheScreen();
 });

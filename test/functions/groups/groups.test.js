@@ -28,6 +28,14 @@ describe('createGroup', () => {
     });
   });
 
+  test('returns the first group to a retry', async () => {
+    const first = await createGroup({ requestId: 'retried' });
+
+    const retry = await createGroup({ requestId: 'retried' });
+
+    expect(retry.conversationId).toBe(first.conversationId);
+  });
+
   test('accepts 49 friends', async () => {
     const friends = await Promise.all(Array.from({ length: 49 }, () => arrangeProfile()));
     await Promise.all(friends.map(profile => arrangeFriendship(admin, profile)));
