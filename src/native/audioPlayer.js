@@ -1,8 +1,19 @@
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { createSound } from 'react-native-nitro-sound';
 
 import { createSerialQueue } from './createSerialQueue';
 
 const PROGRESS_INTERVAL_SEC = 0.1;
+
+// Auto-lock would move the app to the background, which stops playback.
+const setIsPlaying = (playback, isPlaying) => {
+  playback.isPlaying = isPlaying;
+  if (isPlaying) {
+    activateKeepAwake();
+  } else {
+    deactivateKeepAwake();
+  }
+};
 
 const startPlayback = async (uri, { startMs = 0, onProgress, onEnd }) => {
   const sound = createSound();
@@ -16,7 +27,7 @@ const startPlayback = async (uri, { startMs = 0, onProgress, onEnd }) => {
   });
   sound.addPlaybackEndListener(() => {
     if (playback.isPlaying) {
-      playback.isPlaying = false;
+      setIsPlaying(playback, false);
       onEnd();
     }
   });
@@ -26,7 +37,7 @@ const startPlayback = async (uri, { startMs = 0, onProgress, onEnd }) => {
   if (startMs > 0) {
     await sound.seekToPlayer(startMs);
   }
-  playback.isPlaying = true;
+  setIsPlaying(playback, true);
   return playback;
 };
 
@@ -42,7 +53,7 @@ export const createAudioPlayer = () => {
       return;
     }
     const { sound } = playback;
-    playback.isPlaying = false;
+    setIsPlaying(playback, false);
     playback = null;
     sound.removePlayBackListener();
     sound.removePlaybackEndListener();
@@ -58,14 +69,14 @@ export const createAudioPlayer = () => {
 
     pause: () =>
       enqueueIfLoaded(async () => {
-        playback.isPlaying = false;
+        setIsPlaying(playback, false);
         await playback.sound.pausePlayer();
       }),
 
     resume: () =>
       enqueueIfLoaded(async () => {
         await playback.sound.resumePlayer();
-        playback.isPlaying = true;
+        setIsPlaying(playback, true);
       }),
 
     seek: positionMs =>

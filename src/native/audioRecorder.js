@@ -1,3 +1,4 @@
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { AppState } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';
 import {
@@ -83,6 +84,8 @@ const startRecording = async ({ onProgress, onInterrupt }) => {
   sound.setSubscriptionDuration(PROGRESS_INTERVAL_SEC);
   const uri = await sound.startRecorder(path, AUDIO_SETTINGS, IS_METERING_ENABLED);
   const watcher = watchForInterruption(sound, onInterrupt);
+  // Auto-lock would move the app to the background, which ends the recording.
+  activateKeepAwake();
 
   sound.addRecordBackListener(({ currentPosition, currentMetering }) => {
     durationMs = Math.round(currentPosition);
@@ -92,6 +95,7 @@ const startRecording = async ({ onProgress, onInterrupt }) => {
 
   return async () => {
     watcher.stopWatching();
+    deactivateKeepAwake();
     sound.removeRecordBackListener();
     await sound.stopRecorder();
     const { size } = await FileSystem.stat(path);

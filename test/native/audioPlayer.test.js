@@ -1,8 +1,10 @@
 import { createSound } from 'react-native-nitro-sound';
 
 import { createAudioPlayer } from '../../src/native/audioPlayer';
+import { screenState } from './support/keepAwakeMock';
 import { createSoundMock } from './support/nitroSoundMock';
 
+jest.mock('@sayem314/react-native-keep-awake', () => require('./support/keepAwakeMock'));
 jest.mock('react-native-nitro-sound', () => require('./support/nitroSoundMock'));
 
 const URI = 'file:///app/voice.m4a';
@@ -13,6 +15,7 @@ let player;
 let listeners;
 
 beforeEach(() => {
+  screenState.isKeptAwake = false;
   sound = createSoundMock();
   createSound.mockReset().mockImplementation(createSoundMock).mockReturnValueOnce(sound);
   listeners = { onProgress: jest.fn(), onEnd: jest.fn() };
@@ -92,4 +95,18 @@ test('a missing file rejects and does not prevent the next playback', async () =
 
   await expect(player.play(URI, listeners)).rejects.toThrow('does not exist');
   await expect(player.play(URI, listeners)).resolves.toBeUndefined();
+});
+
+test('the screen stays awake during playback', async () => {
+  await player.play(URI, listeners);
+
+  expect(screenState.isKeptAwake).toBe(true);
+});
+
+test.each(['pause', 'stop'])('the screen can sleep after %s', async commandName => {
+  await player.play(URI, listeners);
+
+  await player[commandName]();
+
+  expect(screenState.isKeptAwake).toBe(false);
 });

@@ -2,9 +2,11 @@ import { FileSystem } from 'react-native-file-access';
 import { createSound } from 'react-native-nitro-sound';
 
 import { createAudioRecorder } from '../../src/native/audioRecorder';
+import { screenState } from './support/keepAwakeMock';
 import { createSoundMock } from './support/nitroSoundMock';
 import { mockAppStateEvents } from './support/platform';
 
+jest.mock('@sayem314/react-native-keep-awake', () => require('./support/keepAwakeMock'));
 jest.mock('react-native-file-access', () => require('./support/fileAccessMock'));
 jest.mock('react-native-nitro-sound', () => require('./support/nitroSoundMock'));
 
@@ -14,6 +16,7 @@ let listeners;
 let emitAppState;
 
 beforeEach(() => {
+  screenState.isKeptAwake = false;
   jest.useFakeTimers();
   sound = createSoundMock();
   createSound.mockImplementation(createSoundMock).mockReturnValueOnce(sound);
@@ -159,4 +162,18 @@ test('a new recording starts after a failed stop', async () => {
   await expect(recorder.stop()).rejects.toThrow('stop failed.');
 
   await expect(recorder.start(listeners)).resolves.toBeUndefined();
+});
+
+test('the screen stays awake during a recording', async () => {
+  await recorder.start(listeners);
+
+  expect(screenState.isKeptAwake).toBe(true);
+});
+
+test('the screen can sleep after a recording', async () => {
+  await recorder.start(listeners);
+
+  await recorder.stop();
+
+  expect(screenState.isKeptAwake).toBe(false);
 });
