@@ -33,7 +33,7 @@ const startListeners =
 
     const storeMessages = messages => dispatch(messagesReceived({ conversationId, messages }));
 
-    const watchPage = range => {
+    const watchPage = (range, onLoad) => {
       let isFirstSnapshot = true;
       const onData = messages => {
         if (!isFirstSnapshot) {
@@ -48,6 +48,7 @@ const startListeners =
         };
         stopFunctions.push(dispatch(watchReactions(conversationId, reactionRange)));
         dispatch(pageReceived({ conversationId, messages, ...boundary }));
+        onLoad?.();
       };
       const onError = ({ reason }) => dispatch(pageFailed({ conversationId, error: { reason } }));
       stopFunctions.push(subscribeToMessages(firebase, conversationId, range, { onData, onError }));
@@ -65,14 +66,18 @@ const startListeners =
     };
 
     // New messages have a listener of their own, so they never push older ones out of a page.
-    watchPage({ startAt: joinedAt, endBefore: openedAt, maxCount: PAGE_SIZE });
+    const watchNewMessages = () =>
+      stopFunctions.push(
+        subscribeToMessages(
+          firebase,
+          conversationId,
+          { startAt: openedAt },
+          { onData: storeMessages },
+        ),
+      );
+
+    watchPage({ startAt: joinedAt, endBefore: openedAt, maxCount: PAGE_SIZE }, watchNewMessages);
     stopFunctions.push(
-      subscribeToMessages(
-        firebase,
-        conversationId,
-        { startAt: openedAt },
-        { onData: storeMessages },
-      ),
       dispatch(
         watchState(state => selectHistory(state, conversationId).pageRequest, handlePageRequest),
       ),
