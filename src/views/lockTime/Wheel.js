@@ -50,6 +50,7 @@ const Wheel = ({ label, options, formatOption, onChange, flex = 1 }) => {
     <View {...adjustableProps} style={{ flex }}>
       <ScrollView
         aria-hidden
+        importantForAccessibility="no-hide-descendants"
         nestedScrollEnabled
         showsVerticalScrollIndicator={false}
         style={styles.scrollView}
