@@ -1,3 +1,4 @@
+import { sendDraft } from '../../../test/acceptance/support/composer.js';
 import {
   arrangeAccount,
   arrangeFriendship,
@@ -6,12 +7,22 @@ import {
   arrangeProfile,
   arrangeSampleData,
 } from '../../../test/support/arrange.js';
+import { signInAs } from '../../../test/support/clients.js';
 
 const openSampleChats = async openPhone => {
   const accounts = await arrangeSampleData();
   const phone = await openPhone({ user: accounts.mira });
   await phone.page.getByText(/I knew it was you/).waitFor();
   return { ...phone, accounts };
+};
+
+const restartWithoutCachedChats = async (phone, handleFirestoreRequest) => {
+  await phone.setForeground(false);
+  await phone.page.route(/Firestore/, handleFirestoreRequest);
+  await phone.evaluate(async ({ storage }) =>
+    storage.removeMany((await storage.getAllKeys()).filter(key => key.endsWith('/conversations'))),
+  );
+  await phone.restart();
 };
 
 const openNewChat = ({ page }, t) => page.getByRole('button', { name: t('chats.newChat') }).click();
@@ -62,6 +73,34 @@ export const scenes = {
     await page.getByRole('button', { name: /Ana.*Ana.*—/ }).hover();
     await page.mouse.down();
     await page.mouse.move(195, 140, { steps: 4 });
+  },
+
+  unsentAfterRemoval: async ({ openPhone, t }) => {
+    const [admin, user] = await Promise.all([arrangeAccount(), arrangeAccount()]);
+    const conversationId = await arrangeGroup({ admin, members: [user] });
+    const { page, setOnline } = await openPhone({ user });
+    await page.getByText('Book club').click();
+    await setOnline(false);
+    await sendDraft(page, t, 'The butler did it.');
+    const { callFunction } = await signInAs(admin.uid);
+    await callFunction('removeMember', { conversationId, userId: user.uid });
+    await setOnline(true);
+    await page.getByRole('button', { name: t('chats.unsent.review') }).click();
+    await page.getByRole('dialog').getByText('The butler did it.').waitFor();
+  },
+
+  loading: async ({ openPhone, t }) => {
+    const phone = await openPhone({ user: await arrangeAccount() });
+    await phone.page.getByText(t('chats.empty.title')).waitFor();
+    await restartWithoutCachedChats(phone, () => {});
+    await phone.page.getByRole('tab').first().waitFor();
+  },
+
+  loadFailed: async ({ openPhone, t }) => {
+    const phone = await openPhone({ user: await arrangeAccount() });
+    await phone.page.getByText(t('chats.empty.title')).waitFor();
+    await restartWithoutCachedChats(phone, route => route.abort());
+    await phone.page.getByText(t('common.loadFailed')).waitFor();
   },
 
   newChat: async ({ openPhone, t }) => {

@@ -9,6 +9,7 @@ import Screen from '../components/Screen';
 import SyncedContent from '../components/SyncedContent';
 import NotificationNotice from '../notifications/NotificationNotice';
 import ChatList from './ChatList';
+import UnsentMessagesNotice from './UnsentMessagesNotice';
 
 const ChatsScreen = () => {
   const { t } = useTranslation();
@@ -27,6 +28,7 @@ const ChatsScreen = () => {
       />
       <OfflineNotice />
       <NotificationNotice />
+      <UnsentMessagesNotice />
       <SyncedContent collection={conversations}>
         <ChatList />
       </SyncedContent>

@@ -52,9 +52,9 @@ const FailedBubble = ({ item }) => {
   const [openOverlay, setOpenOverlay] = useState(null);
   const closeOverlay = () => setOpenOverlay(null);
   const hasContent = reason !== 'attachmentMissing';
-  // A read-only conversation has no composer to edit in.
-  const isReadOnly = useSelector(
-    state => selectConversationById(state, conversationId)?.isReadOnly,
+  // A conversation that is read-only or gone has no composer to edit in.
+  const hasComposer = useSelector(
+    state => selectConversationById(state, conversationId)?.isReadOnly === false,
   );
 
   const actions = [
@@ -62,7 +62,7 @@ const FailedBubble = ({ item }) => {
       name: 'chooseNewTime',
       onPress: () => setOpenOverlay('picker'),
     },
-    hasContent && !isReadOnly && { name: 'edit', onPress: () => dispatch(editOutboxItem(id)) },
+    hasContent && hasComposer && { name: 'edit', onPress: () => dispatch(editOutboxItem(id)) },
     { name: 'discard', onPress: () => setOpenOverlay('dialog') },
   ].filter(Boolean);
 

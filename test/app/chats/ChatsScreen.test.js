@@ -1,9 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes/createFakeServices.js';
 import { createAppContext } from '../../../src/createAppContext';
 import { conversationsSlice } from '../../../src/redux/conversations/conversationsSlice';
 import { draftChanged } from '../../../src/redux/drafts/draftsSlice';
+import { outboxItemsAdded } from '../../../src/redux/outbox/outboxSlice';
 import { HOUR_MS, MINUTE_MS } from '../../../src/time/durations';
 import ChatsScreen from '../../../src/views/chats/ChatsScreen';
 import { createTestContext } from '../support/createTestContext';
@@ -83,4 +84,22 @@ test('previews a draft', () => {
   );
 
   expect(screen.getByText('Draft: See you')).toBeOnTheScreen();
+});
+
+test('keeps a refused send reachable after its conversation is gone', async () => {
+  const { store } = renderScreen(ChatsScreen);
+  const item = {
+    id: 'refused',
+    conversationId: 'formerGroup',
+    kind: 'text',
+    text: 'My prediction',
+    lock: { lockDurationSec: 3600 },
+    status: 'failed',
+    reason: 'notMember',
+  };
+  act(() => store.dispatch(outboxItemsAdded([item])));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Review' }));
+
+  expect(await screen.findByText('My prediction')).toBeOnTheScreen();
 });
