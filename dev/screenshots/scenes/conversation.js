@@ -110,12 +110,17 @@ const chooseOwnMessageAction = async (fixtures, actionKey) => {
   return page;
 };
 
-const showLockedMessage = async ({ openPhone }) => {
+/** Shows a locked message, cuts the connection with `disconnect`, and sleeps past the unlock. */
+const wakeAfterUnlock = async (openPhone, disconnect) => {
   const { ana, mira, conversationId } = await arrangeChat();
-  const messageId = await arrangeMessage({ conversationId, sender: ana });
+  await arrangeMessage({ conversationId, sender: ana });
   const phone = await showChat(openPhone, mira);
   await phone.page.getByRole('timer').waitFor();
-  return { phone, conversationId, messageId };
+  await disconnect(phone);
+  await phone.setForeground(false);
+  await phone.shiftClock(120 * MINUTE_MS);
+  await phone.setForeground(true);
+  return phone.page;
 };
 
 export const scenes = {
@@ -170,26 +175,16 @@ export const scenes = {
     await phone.page.getByText(t('common.loadFailed')).waitFor();
   },
 
-  unlockedOffline: async fixtures => {
-    const { phone, ...ids } = await showLockedMessage(fixtures);
-    await arrangeUnlockAt({ ...ids, unlockAt: Date.now() + 8000 });
-    await phone.page
-      .getByRole('timer')
-      .filter({ hasText: /^\D*\d\D*$/ })
-      .waitFor();
-    await phone.setOnline(false);
-    await phone.page.getByText(fixtures.t('conversation.cover.offline')).waitFor();
+  unlockedOffline: async ({ openPhone, t }) => {
+    const page = await wakeAfterUnlock(openPhone, phone => phone.setOnline(false));
+    await page.getByText(t('conversation.cover.offline')).waitFor();
   },
 
-  unlockFailed: async fixtures => {
-    const { phone, conversationId, messageId } = await showLockedMessage(fixtures);
-    await phone.page.route('**/getContent', route => route.abort());
-    await phone.page.route('**/Listen/**', () => {});
-    await getConversationRef(conversationId)
-      .collection('messages')
-      .doc(messageId)
-      .update({ unlockAt: new Date(), state: 'locked' });
-    await phone.page.getByText(fixtures.t('conversation.cover.failed')).waitFor();
+  unlockFailed: async ({ openPhone, t }) => {
+    const page = await wakeAfterUnlock(openPhone, phone =>
+      phone.page.route(/serverTime|getContent/, route => route.abort()),
+    );
+    await page.getByText(t('conversation.cover.failed')).waitFor();
   },
 
   unlockedAbove: async ({ openPhone, t }) => {

@@ -42,8 +42,11 @@ export const messagesSlice = createSlice({
   name: 'messages',
   initialState: {},
   reducers: {
-    messagesReceived: (state, { payload: { conversationId, messages } }) =>
-      storeMessages(getHistory(state, conversationId), messages),
+    messagesReceived: (state, { payload: { conversationId, messages } }) => {
+      const history = getHistory(state, conversationId);
+      storeMessages(history, messages);
+      history.error = null;
+    },
 
     /** `message` is from the response of `sendMessage`. */
     messageAccepted: (state, { payload: { conversationId, message } }) => {

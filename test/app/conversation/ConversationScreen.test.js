@@ -47,6 +47,17 @@ test('a notice replaces the composer after unfriending', async () => {
   expect(screen.queryByPlaceholderText('Message')).toBeNull();
 });
 
+test('the direct chat with a blocked user stays readable', async () => {
+  await renderConversation({
+    conversation: createDirectConversation(ANA, { isReadOnly: true }),
+    blocks: [{ id: ANA.id }],
+    messages: [createUnlockedMessage('Hi')],
+  });
+
+  expect(screen.getByText('Hi')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Unblock' })).toBeOnTheScreen();
+});
+
 test('the chat of a removed member closes with a notice', async () => {
   const { dispatch } = await renderGroup();
 

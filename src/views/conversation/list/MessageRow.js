@@ -80,7 +80,7 @@ const MessageRow = ({ message, isFirstInRun, isLastInRun, isShown, isHighlighted
   const isOwn = useSelector(selectUserId) === message.senderId;
   const isBlocked = useSelector(state => selectIsUserBlocked(state, message.senderId));
   const isDeleted = message.state === 'deleted';
-  const isCollapsed = isBlocked && !isExpanded;
+  const isCollapsed = isGroup && isBlocked && !isExpanded;
   const hasSender = isGroup && !isOwn;
   const reply = useCallback(() => replyTo(message), [message, replyTo]);
   useReceipts(message, { isOwn, isShown: isShown && !isDeleted });
