@@ -110,8 +110,8 @@ const chooseOwnMessageAction = async (fixtures, actionKey) => {
   return page;
 };
 
-/** Shows a locked message, cuts the connection with `disconnect`, and sleeps past the unlock. */
-const wakeAfterUnlock = async (openPhone, disconnect) => {
+/** Shows a locked message, cuts the connection with `disconnect`, and restarts after the unlock. */
+const restartAfterUnlock = async (openPhone, disconnect) => {
   const { ana, mira, conversationId } = await arrangeChat();
   await arrangeMessage({ conversationId, sender: ana });
   const phone = await showChat(openPhone, mira);
@@ -119,7 +119,8 @@ const wakeAfterUnlock = async (openPhone, disconnect) => {
   await disconnect(phone);
   await phone.setForeground(false);
   await phone.shiftClock(120 * MINUTE_MS);
-  await phone.setForeground(true);
+  await phone.restart();
+  await openChat(phone.page, 'Ana');
   return phone.page;
 };
 
@@ -176,12 +177,12 @@ export const scenes = {
   },
 
   unlockedOffline: async ({ openPhone, t }) => {
-    const page = await wakeAfterUnlock(openPhone, phone => phone.setOnline(false));
+    const page = await restartAfterUnlock(openPhone, phone => phone.setOnline(false));
     await page.getByText(t('conversation.cover.offline')).waitFor();
   },
 
   unlockFailed: async ({ openPhone, t }) => {
-    const page = await wakeAfterUnlock(openPhone, phone =>
+    const page = await restartAfterUnlock(openPhone, phone =>
       phone.page.route(/serverTime|getContent/, route => route.abort()),
     );
     await page.getByText(t('conversation.cover.failed')).waitFor();

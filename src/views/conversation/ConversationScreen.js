@@ -18,7 +18,6 @@ import MessageSkeleton from './list/MessageSkeleton';
 import Timeline from './list/Timeline';
 import ReadOnlyNotice from './ReadOnlyNotice';
 import ConversationSheets from './sheets/ConversationSheets';
-import TypingRow from './TypingRow';
 
 // A new conversation can reach the store after the navigation to it.
 const ARRIVAL_TIMEOUT_MS = 10 * SECOND_MS;
@@ -87,10 +86,7 @@ const ConversationScreen = ({ route: { params }, navigation }) => {
       {conversation.isReadOnly ? (
         <ReadOnlyNotice conversation={conversation} openSheet={openSheet} />
       ) : (
-        <>
-          <TypingRow conversationId={conversationId} />
-          <Composer conversationId={conversationId} />
-        </>
+        <Composer conversationId={conversationId} />
       )}
       <ConversationSheets
         conversation={conversation}

@@ -61,7 +61,7 @@ const ReadOnlyNotice = ({ conversation, openSheet }) => {
 };
 
 const styles = StyleSheet.create({
-  notice: { alignItems: 'center', gap: 12, marginTop: 8, padding: 16, borderTopWidth: 1 },
+  notice: { alignItems: 'center', gap: 12, padding: 16, borderTopWidth: 1 },
   text: { textAlign: 'center' },
 });
 

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { TYPING_INDICATOR_LIFETIME_MS } from '../../../functions/shared/limits.js';
@@ -12,6 +13,8 @@ import { watchTyping } from '../../redux/typing/typingThunks';
 import Text from '../components/Text';
 import useHasTimePassed from '../hooks/useHasTimePassed';
 import useMemberName from './useMemberName';
+
+export const TYPING_ROW_HEIGHT = 24;
 
 const getExpiryTime = ({ updatedAt }) => updatedAt + TYPING_INDICATOR_LIFETIME_MS;
 
@@ -31,17 +34,16 @@ const useTypingUserIds = conversationId => {
   return indicators.map(({ id }) => id);
 };
 
-/** Keeps its height while nobody is typing, so that the messages do not move. */
+/** Lies over the padding at the bottom of the list, so that the messages do not move. */
 const TypingRow = ({ conversationId }) => {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const userIds = useTypingUserIds(conversationId);
   const name = useMemberName(userIds[0]);
   const otherName = useMemberName(userIds[1]);
 
   const getText = () => {
     switch (userIds.length) {
-      case 0:
-        return ' ';
       case 1:
         return t('conversation.typing.single', { name });
       case 2:
@@ -51,20 +53,31 @@ const TypingRow = ({ conversationId }) => {
     }
   };
 
+  if (userIds.length === 0) {
+    return null;
+  }
   return (
     <Text
-      aria-hidden={userIds.length === 0}
+      maxFontSizeMultiplier={1.4}
       variant="caption"
       color="onSurfaceVariant"
       numberOfLines={1}
-      style={styles.row}>
+      style={[styles.row, { backgroundColor: colors.background }]}>
       {getText()}
     </Text>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { minHeight: 24, paddingHorizontal: 16, paddingVertical: 4 },
+  row: {
+    position: 'absolute',
+    bottom: 0,
+    start: 0,
+    end: 0,
+    minHeight: TYPING_ROW_HEIGHT,
+    paddingHorizontal: 16,
+    paddingVertical: 4,
+  },
 });
 
 export default TypingRow;

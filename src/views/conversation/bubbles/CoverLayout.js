@@ -1,5 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { typography } from '../../../assets/theme';
 import Text from '../../components/Text';
 import { getBubbleColors } from './getBubbleColors';
 
@@ -7,10 +8,16 @@ export const COVER_RING_SIZE = 52;
 
 const PREFERRED_WIDTH = 240;
 const MIN_WINDOW_WIDTH_FOR_FULL_SIZE = 360;
+const NARROW_WINDOW_SCALE = 0.83;
+const MAX_FULL_SIZE_LENGTH = 12;
 
+/** One line of large text. It is smaller on a narrow phone, and with a language's longer units. */
 export const CoverHeadline = props => {
   const isNarrow = useWindowDimensions().width < MIN_WINDOW_WIDTH_FOR_FULL_SIZE;
-  return <Text variant="countdown" style={isNarrow && styles.narrowHeadline} {...props} />;
+  const lengthScale = Math.min(MAX_FULL_SIZE_LENGTH / props.children.length, 1);
+  const scale = lengthScale * (isNarrow ? NARROW_WINDOW_SCALE : 1);
+  const fontSize = Math.round(typography.countdown.fontSize * scale);
+  return <Text variant="countdown" style={{ fontSize }} {...props} />;
 };
 
 /**
@@ -48,7 +55,6 @@ const styles = StyleSheet.create({
     columnGap: 12,
     rowGap: 4,
   },
-  narrowHeadline: { fontSize: 20 },
   lines: { flexGrow: 1, flexShrink: 1 },
 });
 

@@ -5,6 +5,7 @@ import { useDispatch } from 'react-redux';
 
 import { olderMessagesRequested } from '../../../redux/messages/messagesSlice';
 import OutboxBubble from '../../composer/OutboxBubble';
+import { TYPING_ROW_HEIGHT } from '../TypingRow';
 import { DaySeparator, OlderMessagesIndicator, UnreadDivider } from './listMarkers';
 import MessageRow, { MAX_BUBBLE_WIDTH } from './MessageRow';
 import ScrollToLatestButton from './ScrollToLatestButton';
@@ -123,8 +124,8 @@ const MessageList = ({
 };
 
 const styles = StyleSheet.create({
-  // The list is inverted, so its bottom padding is at the top of the screen.
-  content: { paddingBottom: 8 },
+  // The list is inverted, so its top padding is at the bottom of the screen.
+  content: { paddingTop: TYPING_ROW_HEIGHT, paddingBottom: 8 },
   outboxRow: {
     alignSelf: 'flex-end',
     alignItems: 'flex-end',

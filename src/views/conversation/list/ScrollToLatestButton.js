@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux';
 import { selectUnseenReceipts } from '../../../redux/receipts/unreadSelectors';
 import Badge from '../../components/Badge';
 import IconButton from '../../components/IconButton';
+import { TYPING_ROW_HEIGHT } from '../TypingRow';
 
 const ScrollToLatestButton = ({ conversationId, onPress }) => {
   const { t } = useTranslation();
@@ -28,7 +29,7 @@ const ScrollToLatestButton = ({ conversationId, onPress }) => {
 };
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', bottom: 8, end: 12, alignItems: 'center' },
+  container: { position: 'absolute', bottom: TYPING_ROW_HEIGHT, end: 12, alignItems: 'center' },
   button: { borderWidth: StyleSheet.hairlineWidth },
   badge: { position: 'absolute', top: -14, pointerEvents: 'none' },
 });

@@ -13,6 +13,7 @@ import { selectUnseenReceipts } from '../../../redux/receipts/unreadSelectors';
 import EmptyState from '../../components/EmptyState';
 import ErrorState from '../../components/ErrorState';
 import { ConversationContext } from '../ConversationContext';
+import TypingRow from '../TypingRow';
 import { buildRows } from './buildRows';
 import { createRevealQueue } from './createRevealQueue';
 import MessageList from './MessageList';
@@ -107,7 +108,10 @@ const Timeline = ({ routeParams, isGroup, isReadOnly, openSheet }) => {
 
   return (
     <ConversationContext.Provider value={context}>
-      <View style={styles.timeline}>{renderContent()}</View>
+      <View style={styles.timeline}>
+        {renderContent()}
+        {!isReadOnly && <TypingRow conversationId={conversationId} />}
+      </View>
     </ConversationContext.Provider>
   );
 };

@@ -8,6 +8,7 @@ import { selectPendingReceipts } from '../../../redux/receipts/pendingReceiptsSl
 import Button from '../../components/Button';
 import useServerTime from '../../hooks/useServerTime';
 import { useConversationContext } from '../ConversationContext';
+import { TYPING_ROW_HEIGHT } from '../TypingRow';
 
 /** Leads to the nearest unopened message that is off screen. `visibleMessages` are newest first. */
 const UnlockedPill = ({ conversationId, visibleMessages }) => {
@@ -52,7 +53,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   above: { top: 8 },
-  below: { bottom: 8 },
+  below: { bottom: TYPING_ROW_HEIGHT },
   pill: { borderRadius: 24, borderWidth: 2, paddingHorizontal: 16 },
 });
 
