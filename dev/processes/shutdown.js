@@ -45,7 +45,7 @@ export const trackProcess = childProcess => {
   return childProcess;
 };
 
-export const isShuttingDown = () => shutdownPromise !== null;
+const isShuttingDown = () => shutdownPromise !== null;
 
 export const shutDown = exitCode => {
   shutdownPromise ??= Promise.all([...childProcesses].map(stopProcessTree)).finally(() =>

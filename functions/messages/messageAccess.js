@@ -6,7 +6,7 @@ export const canSeeMessage = (conversation, userId, message) =>
   conversation.memberIds.includes(userId) &&
   message.createdAt.toMillis() >= conversation.joinedAtByUserId[userId];
 
-export const createNotMemberRefusal = (conversationId, userId) =>
+const createNotMemberRefusal = (conversationId, userId) =>
   createRefusal(
     'permission-denied',
     ERROR_REASONS.notMember,

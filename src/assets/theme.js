@@ -88,3 +88,11 @@ export const typography = {
 };
 
 export const MIN_TOUCH_TARGET = 44;
+
+export const roundButtonStyle = {
+  width: MIN_TOUCH_TARGET,
+  height: MIN_TOUCH_TARGET,
+  borderRadius: MIN_TOUCH_TARGET / 2,
+  alignItems: 'center',
+  justifyContent: 'center',
+};

@@ -1,6 +1,6 @@
 import { ERROR_REASONS } from '../../functions/shared/errorReasons.js';
 
-export const REQUEST_TIMEOUT_MS = 15000;
+const REQUEST_TIMEOUT_MS = 15000;
 
 const REASON_BY_CODE = {
   // The Functions SDK reports a failed connection as `internal`; the server's own failures

@@ -1,4 +1,4 @@
-export const MAX_MEDIA_CACHE_BYTES = 200 * 1024 * 1024;
+const MAX_MEDIA_CACHE_BYTES = 200 * 1024 * 1024;
 
 // Image decoders detect PNG from the bytes, whereas the audio players rely on the extension.
 const EXTENSION_BY_KIND = { image: 'jpg', voice: 'm4a' };

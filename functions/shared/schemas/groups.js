@@ -8,7 +8,7 @@ import { createRule } from './rules.js';
 const MAX_INVITED_MEMBER_COUNT = MAX_GROUP_MEMBER_COUNT - 1;
 
 /** The members of a new group, without its creator. */
-export const memberIdsSchema = Joi.array()
+const memberIdsSchema = Joi.array()
   .items(documentIdSchema.optional())
   .custom(
     createRule(

@@ -20,7 +20,7 @@ export const lockDurationSchema = Joi.number()
   .custom(requireMaximum(MAX_LOCK_DURATION_SEC, ERROR_REASONS.lockTooLong))
   .label('lockDurationSec');
 
-export const voiceDurationSchema = Joi.number()
+const voiceDurationSchema = Joi.number()
   .integer()
   .min(1)
   .custom(requireMaximum(MAX_VOICE_DURATION_SEC, ERROR_REASONS.voiceTooLong));

@@ -10,7 +10,7 @@ const DEFAULT_LOCK_DURATION_SEC = 3600;
  * `{ width, height }` or `{ durationSec, waveform }`. `unlockAt` overrides `lockDurationSec` for
  * one send, and `lockDurationSec` remains as the conversation's default.
  */
-export const EMPTY_DRAFT = Object.freeze({
+const EMPTY_DRAFT = Object.freeze({
   text: '',
   replyToId: null,
   attachment: null,

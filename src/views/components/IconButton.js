@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { MIN_TOUCH_TARGET } from '../../assets/theme';
+import { roundButtonStyle } from '../../assets/theme';
 import useAsyncPress from '../hooks/useAsyncPress';
 import Icon from './Icon';
 import Spinner from './Spinner';
@@ -32,13 +32,7 @@ const IconButton = ({
 };
 
 const styles = StyleSheet.create({
-  button: {
-    width: MIN_TOUCH_TARGET,
-    height: MIN_TOUCH_TARGET,
-    borderRadius: MIN_TOUCH_TARGET / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  button: roundButtonStyle,
 });
 
 export default IconButton;

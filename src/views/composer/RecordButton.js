@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { MIN_TOUCH_TARGET } from '../../assets/theme';
+import { roundButtonStyle } from '../../assets/theme';
 import Icon from '../components/Icon';
 import { useShowToast } from '../components/ToastProvider';
 import useLayoutDirection from '../hooks/useLayoutDirection';
@@ -127,13 +127,7 @@ const RecordButton = ({ recorder }) => {
 };
 
 const styles = StyleSheet.create({
-  button: {
-    width: MIN_TOUCH_TARGET,
-    height: MIN_TOUCH_TARGET,
-    borderRadius: MIN_TOUCH_TARGET / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  button: roundButtonStyle,
   pressed: { opacity: 0.65 },
   holding: { transform: [{ scale: 1.2 }] },
 });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { MIN_TOUCH_TARGET } from '../../assets/theme';
+import { roundButtonStyle } from '../../assets/theme';
 import { SECOND_MS } from '../../time/durations';
 import Icon from '../components/Icon';
 import LeftToRightRow from '../components/LeftToRightRow';
@@ -72,13 +72,7 @@ const VoicePlayer = ({ loadUri, durationSec, waveform, isOwn, footer, ...buttonP
 
 const styles = StyleSheet.create({
   controls: { alignItems: 'center', gap: 10 },
-  button: {
-    width: MIN_TOUCH_TARGET,
-    height: MIN_TOUCH_TARGET,
-    borderRadius: MIN_TOUCH_TARGET / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  button: roundButtonStyle,
   caption: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 4 },
   time: { fontVariant: ['tabular-nums'] },
 });

@@ -27,7 +27,7 @@ const useZoom = ({ photoSize, viewport, onDismiss }) => {
     Object.entries(values).forEach(([name, value]) => value.setValue(zoom[name]));
   };
 
-  const settleZoom = zoom => {
+  const animateZoom = zoom => {
     zoomRef.current = constrainZoom(zoom, photoSize, viewport);
     setIsZoomed(zoom.scale > 1);
     Object.entries(values).forEach(([name, value]) =>
@@ -40,7 +40,7 @@ const useZoom = ({ photoSize, viewport, onDismiss }) => {
   };
 
   const toggleZoom = point =>
-    settleZoom(zoomRef.current.scale > 1 ? NO_ZOOM : scaleZoom(NO_ZOOM, DOUBLE_TAP_FACTOR, point));
+    animateZoom(zoomRef.current.scale > 1 ? NO_ZOOM : scaleZoom(NO_ZOOM, DOUBLE_TAP_FACTOR, point));
 
   const getCenteredPoint = (x, y) => ({ x: x - viewport.width / 2, y: y - viewport.height / 2 });
 
@@ -50,7 +50,7 @@ const useZoom = ({ photoSize, viewport, onDismiss }) => {
     .onChange(({ scaleChange, focalX, focalY }) =>
       setZoom(scaleZoom(zoomRef.current, scaleChange, getCenteredPoint(focalX, focalY))),
     )
-    .onEnd(() => settleZoom(zoomRef.current));
+    .onEnd(() => animateZoom(zoomRef.current));
 
   const pan = Gesture.Pan()
     .runOnJS(true)
@@ -64,7 +64,7 @@ const useZoom = ({ photoSize, viewport, onDismiss }) => {
       if (!isZoomed && scale === 1 && Math.abs(y) > DISMISS_DISTANCE) {
         onDismiss();
       } else {
-        settleZoom(zoomRef.current);
+        animateZoom(zoomRef.current);
       }
     });
 

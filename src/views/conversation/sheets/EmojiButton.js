@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { MIN_TOUCH_TARGET } from '../../../assets/theme';
+import { roundButtonStyle } from '../../../assets/theme';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 
@@ -24,13 +24,7 @@ const EmojiButton = ({ emoji, isSelected, onPress }) => {
 };
 
 const styles = StyleSheet.create({
-  button: {
-    width: MIN_TOUCH_TARGET,
-    height: MIN_TOUCH_TARGET,
-    borderRadius: MIN_TOUCH_TARGET / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  button: roundButtonStyle,
   emoji: { fontSize: 26, lineHeight: 34 },
 });
 
