@@ -1,3 +1,4 @@
+import { adminFirestore } from '../../support/admin.js';
 import { arrangeAccount, arrangeFriendship, arrangeMessage } from '../../support/arrange.js';
 
 export const MINUTE_MS = 60 * 1000;
@@ -22,14 +23,27 @@ export const arrangePastMessage = ({ ageMin = 10, ...message }) => {
   });
 };
 
-/** Opened messages "Note 1" to "Note <count>", oldest first, an hour ago. Resolves to their ids. */
-export const arrangeNotes = async ({ count, ...message }) => {
-  const messageIds = [];
-  // One at a time: each write updates the conversation, and concurrent ones wait for its lock.
-  for (let number = 1; number <= count; number++) {
-    const ageMin = 60 + count - number;
-    messageIds.push(await arrangePastMessage({ ...message, text: `Note ${number}`, ageMin }));
-  }
+/**
+ * Messages "Note 1" to "Note <count>", oldest first, an hour ago. They have no receipts, so they
+ * count as opened. Resolves to their ids.
+ */
+export const arrangeNotes = async ({ conversationId, sender, count }) => {
+  const batch = adminFirestore.batch();
+  const messageIds = Array.from({ length: count }, (_value, index) => `note${index + 1}`);
+  messageIds.forEach((messageId, index) => {
+    const time = new Date(Date.now() - (60 + count - index) * MINUTE_MS);
+    batch.create(adminFirestore.doc(`conversations/${conversationId}/messages/${messageId}`), {
+      senderId: sender.uid,
+      kind: 'text',
+      text: `Note ${index + 1}`,
+      state: 'unlocked',
+      replyToId: null,
+      createdAt: time,
+      unlockAt: time,
+      unlockNotifiedAt: time,
+    });
+  });
+  await batch.commit();
   return messageIds;
 };
 
