@@ -9,13 +9,14 @@ import fs from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { getLoopbackUrl } from '../dev/ports.js';
 import { resolveFromRoot } from '../dev/processes/paths.js';
 import { findChromium } from '../dev/processes/prerequisites.js';
 import { runPackageCommand } from '../dev/processes/runPackageCommand.js';
 import { runCommand, shutDown } from '../dev/processes/shutdown.js';
 import { startBackend } from '../dev/processes/startBackend.js';
 import { reloadFunctionsOnChange } from '../dev/processes/startEmulators.js';
-import { TEST_PORT_OFFSET } from './support/environment.js';
+import { ports, PROJECT_ID, TEST_PORT_OFFSET } from './support/environment.js';
 
 const BACKEND_FILE_PATTERN = /^test\/(acceptance|adapters|functions|rules)\//;
 const REPORT_PATH = resolveFromRoot('.cache', `test-report-${TEST_PORT_OFFSET}.json`);
@@ -62,6 +63,13 @@ const runPlaywright = (files, isRealtime) =>
     getCounts: ({ stats }) => ({ passedCount: stats.expected, failedCount: stats.unexpected }),
   });
 
+// The emulator has no indexes, so the documents that Jest leaves would slow every listener.
+const clearFirestore = () =>
+  fetch(
+    `${getLoopbackUrl(ports.firestore)}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`,
+    { method: 'DELETE' },
+  );
+
 const runTests = async (filters, isRealtime) => {
   const files = listTestFiles(filters);
   const jestFiles = isRealtime ? [] : files.filter(file => file.endsWith('.test.js'));
@@ -84,6 +92,7 @@ const runTests = async (filters, isRealtime) => {
     results.push(await runJest(jestFiles));
   }
   if (playwrightFiles.length > 0) {
+    await clearFirestore();
     results.push(await runPlaywright(playwrightFiles, isRealtime));
   }
 

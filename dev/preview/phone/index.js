@@ -3,6 +3,7 @@
  * docs/development.md lists the query parameters.
  */
 import { signInAnonymously, signInWithCustomToken } from 'firebase/auth';
+import { disableNetwork } from 'firebase/firestore';
 import { createRoot } from 'react-dom/client';
 import { StyleSheet, View } from 'react-native';
 import { enableScreens } from 'react-native-screens';
@@ -47,7 +48,8 @@ const startApp = async () => {
     </View>,
   );
 
-  window.phone = { ...services, deviceClock };
+  const closeListeners = () => disableNetwork(services.firebase.firestore);
+  window.phone = { ...services, deviceClock, closeListeners };
   window.frameElement?.dispatchEvent(new Event('appstart'));
 };
 

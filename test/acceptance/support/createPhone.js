@@ -19,7 +19,11 @@ export const createPhone = (page, installParameters) => {
     await getServices();
   };
 
-  const close = () => page.goto('about:blank');
+  // The emulator keeps serving the listeners of a page that just vanishes, which slows every write.
+  const close = async () => {
+    await page.evaluate(() => window.phone?.closeListeners());
+    await page.goto('about:blank');
+  };
 
   return {
     page,

@@ -11,20 +11,21 @@ export const test = baseTest.extend({
    * any phone fails the test.
    */
   openPhone: async ({ browser }, provide) => {
-    const contexts = [];
+    const phones = [];
     const pageErrors = [];
 
     await provide(async ({ user, language, platform, permissions, ...contextOptions } = {}) => {
       const context = await browser.newContext(contextOptions);
-      contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', error => pageErrors.push(error.stack || error.message));
       const phone = createPhone(page, { login: user?.uid, language, platform, permissions });
+      phones.push(phone);
       await phone.start();
       return phone;
     });
 
-    await Promise.all(contexts.map(context => context.close()));
+    await Promise.all(phones.map(phone => phone.close()));
+    await Promise.all(phones.map(({ page }) => page.context().close()));
     expect(pageErrors).toEqual([]);
   },
 
