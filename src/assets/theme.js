@@ -8,7 +8,6 @@ const sharedColors = {
   onLockedBubble: '#FFFFFF',
   onLockedBubbleVariant: '#CDBAB6',
   lockedRing: '#FF9A80',
-  backdrop: 'rgba(22, 12, 12, 0.56)',
   mediaBackground: '#000000',
   onMediaBackground: '#FFFFFF',
   qrForeground: '#241A18',
@@ -37,6 +36,7 @@ const lightColors = {
   error: '#B3261E',
   onError: '#FFFFFF',
   success: '#1B7A48',
+  backdrop: 'rgba(22, 12, 12, 0.56)',
 };
 
 const darkColors = {
@@ -60,6 +60,7 @@ const darkColors = {
   error: '#FFB4AB',
   onError: '#5C0A06',
   success: '#7FD8A4',
+  backdrop: 'rgba(0, 0, 0, 0.72)',
 };
 
 export const lightTheme = {
