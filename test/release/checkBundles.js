@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -32,6 +33,8 @@ const buildBundle = ({ name, entryFile, platform }) => {
     `--platform=${platform}`,
     '--dev=false',
     '--minify=false',
+    // Metro's default leaves one of two cores idle.
+    `--max-workers=${availableParallelism()}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
   ]);
