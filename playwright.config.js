@@ -13,8 +13,8 @@ export default defineConfig({
   ...(process.env.TILLTHEN_TEST_REALTIME ? { grep: REALTIME_TAG } : { grepInvert: REALTIME_TAG }),
   fullyParallel: true,
   workers: 2,
-  timeout: 120000,
-  expect: { timeout: 30000 },
+  timeout: 180000,
+  expect: { timeout: 60000 },
   reporter: 'list',
   webServer: {
     command: `npx vite build ${VITE_OPTIONS} && npx vite preview ${VITE_OPTIONS}`,
@@ -26,7 +26,7 @@ export default defineConfig({
     baseURL: getLoopbackUrl(ports.preview),
     viewport: { width: 390, height: 844 },
     timezoneId: 'Europe/Paris',
-    actionTimeout: 30000,
+    actionTimeout: 60000,
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),

@@ -1,7 +1,11 @@
 /** npm run screenshots -- [<scene pattern>…] [--variant <pattern>] */
+import { spawnSync } from 'node:child_process';
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { ports, TEST_PORT_OFFSET } from '../../test/support/environment.js';
 import { getLoopbackUrl } from '../ports.js';
+import { resolveFromRoot } from '../processes/paths.js';
 import { findChromium } from '../processes/prerequisites.js';
 import { runPackageCommand } from '../processes/runPackageCommand.js';
 import { runCommand, shutDown } from '../processes/shutdown.js';
@@ -14,6 +18,15 @@ const isBackendRunning = () =>
     () => false,
   );
 
+// The Firestore emulator slows down over many scenes, so each feature gets a backend of its own.
+const captureEachFeature = () => {
+  const exitCodes = readdirSync(resolveFromRoot('dev', 'screenshots', 'scenes')).map(file => {
+    const args = [...process.argv.slice(1), `${path.basename(file, '.js')}/`];
+    return spawnSync(process.execPath, args, { stdio: 'inherit' }).status;
+  });
+  return exitCodes.every(exitCode => exitCode === 0) ? 0 : 1;
+};
+
 runCommand(async () => {
   const { values, positionals } = parseArgs({
     options: { variant: { type: 'string' } },
@@ -21,6 +34,10 @@ runCommand(async () => {
   });
   selectVariants(values.variant);
   findChromium();
+  if (positionals.length === 0) {
+    await shutDown(captureEachFeature());
+    return;
+  }
 
   if (!(await isBackendRunning())) {
     console.log('Starting the emulators…');

@@ -16,7 +16,7 @@ import {
 const LONG_TEXT = 'I’m writing this down now so that I can’t pretend later that I knew all along. ';
 
 const openConversation = async (openPhone, { messages = [], ...phoneOptions } = {}) => {
-  const { ana, mira, conversationId } = await arrangeChat();
+  const { ana, mira, conversationId } = await arrangeChat({ username: 'ana_m' });
   for (const { isOwn, ...message } of [{ text: 'This wait is cruel' }, ...messages]) {
     await arrangePastMessage({ conversationId, sender: isOwn ? mira : ana, ...message });
   }
@@ -66,7 +66,7 @@ export const scenes = {
 
   textTooLong: async ({ openPhone, t }) => {
     const { page } = await openConversation(openPhone);
-    await longPress(page.getByText('This wait is cruel').last());
+    await longPress(page.getByRole('group', { name: 'This wait is cruel' }));
     await page.getByRole('button', { name: t('conversation.actions.reply'), exact: true }).click();
     await page.getByRole('textbox').fill(LONG_TEXT.repeat(52));
     await page.getByText(t('errors.textTooLong')).waitFor();

@@ -32,7 +32,7 @@ const showChat = async (openPhone, user, name = 'Ana') => {
 };
 
 const showDirectChat = async ({ openPhone }) => {
-  const { ana, mira, conversationId } = await arrangeChat();
+  const { ana, mira, conversationId } = await arrangeChat({ username: 'ana_m' });
   const text = 'Guess where I’m taking you on Saturday';
   const firstId = await arrangePastMessage({ conversationId, sender: mira, text, ageMin: 300 });
   await arrangePastMessage({ conversationId, sender: ana, kind: 'voice', ageMin: 200 });

@@ -3,10 +3,10 @@ import { arrangeAccount, arrangeFriendship, arrangeMessage } from '../../support
 
 export const MINUTE_MS = 60 * 1000;
 
-/** Two friends, Ana and Mira, and their empty chat. */
-export const arrangeChat = async () => {
+/** Two friends, Ana and Mira, and their empty chat. `anaOverrides` changes Ana's profile. */
+export const arrangeChat = async anaOverrides => {
   const [ana, mira] = await Promise.all([
-    arrangeAccount({ displayName: 'Ana', emoji: '🦊' }),
+    arrangeAccount({ displayName: 'Ana', emoji: '🦊', ...anaOverrides }),
     arrangeAccount({ displayName: 'Mira', emoji: '🦉' }),
   ]);
   return { ana, mira, conversationId: await arrangeFriendship(ana, mira) };
