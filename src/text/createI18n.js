@@ -1,9 +1,9 @@
 import { createInstance } from 'i18next';
 
-import ar from '../assets/locales/ar';
-import en from '../assets/locales/en';
-import es from '../assets/locales/es';
-import fr from '../assets/locales/fr';
+import ar from '../assets/locales/ar.json';
+import en from '../assets/locales/en.json';
+import es from '../assets/locales/es.json';
+import fr from '../assets/locales/fr.json';
 import { isolateText } from './bidi';
 import { DEFAULT_LANGUAGE, getLanguageDirection } from './languages';
 

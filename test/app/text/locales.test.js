@@ -1,10 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
 import { ERROR_REASONS } from '../../../functions/shared/errorReasons.js';
-import ar from '../../../src/assets/locales/ar';
-import en from '../../../src/assets/locales/en';
-import es from '../../../src/assets/locales/es';
-import fr from '../../../src/assets/locales/fr';
+import ar from '../../../src/assets/locales/ar.json';
+import en from '../../../src/assets/locales/en.json';
+import es from '../../../src/assets/locales/es.json';
+import fr from '../../../src/assets/locales/fr.json';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 
