@@ -8,7 +8,9 @@ import { notificationsSlice } from './notifications/notificationsSlice';
 import { outboxSlice } from './outbox/outboxSlice';
 import { preferencesSlice } from './preferences/preferencesSlice';
 import { profilesSlice } from './profiles/profilesSlice';
+import { reactionChangeQueue } from './reactions/reactionChanges';
 import { reactionsSlice } from './reactions/reactionsSlice';
+import { receiptMarkQueue } from './receipts/receiptMarkQueue';
 import { receiptMarksSlice } from './receipts/receiptMarksSlice';
 import { authUserChanged, selectUserId, sessionSlice } from './session/sessionSlice';
 import { SYNCED_SLICES } from './sync/syncedSlices';
@@ -23,7 +25,9 @@ const combinedReducer = combineSlices(
   playbackSlice,
   preferencesSlice,
   profilesSlice,
+  reactionChangeQueue.slice,
   reactionsSlice,
+  receiptMarkQueue.slice,
   receiptMarksSlice,
   sessionSlice,
   typingSlice,

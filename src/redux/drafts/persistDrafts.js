@@ -1,18 +1,19 @@
 import { selectUserId } from '../session/sessionSlice';
+import { combineStopFunctions } from '../startTasks';
+import { handleUnlessCancelled } from '../storage/handleUnlessCancelled';
 import { persistState } from '../storage/persistState';
 import { getUserStorage } from '../storage/scopedStorage';
 import { draftsLoaded, selectDraft, selectDrafts } from './draftsSlice';
 
-const KEY_PREFIX = 'drafts/';
+const NAME_PREFIX = 'drafts/';
 
 const readDrafts = async (services, userId) => {
-  const storage = getUserStorage(services, userId);
-  const draftByName = await storage.readMany(await storage.listNames(KEY_PREFIX));
+  const draftById = await getUserStorage(services, userId).readByPrefix(NAME_PREFIX);
   const drafts = {};
-  for (const [name, draft] of Object.entries(draftByName)) {
+  for (const [conversationId, draft] of Object.entries(draftById)) {
     if (draft) {
       const hasFile = draft.attachment && (await services.files.exists(draft.attachment.path));
-      drafts[name.slice(KEY_PREFIX.length)] = hasFile ? draft : { ...draft, attachment: null };
+      drafts[conversationId] = hasFile ? draft : { ...draft, attachment: null };
     }
   }
   return drafts;
@@ -24,7 +25,7 @@ export const saveDraft =
     const draft = selectDraft(getState(), conversationId);
     if (draft) {
       const storage = getUserStorage(services, selectUserId(getState()));
-      await storage.write(KEY_PREFIX + conversationId, draft);
+      await storage.write(NAME_PREFIX + conversationId, draft);
     }
   };
 
@@ -36,7 +37,6 @@ export const flushDrafts = () => (dispatch, getState) =>
 export const persistDrafts =
   () =>
   (dispatch, getState, { services }) => {
-    let isStopped = false;
     let savedDrafts = {};
 
     const saveChangedDrafts = async drafts => {
@@ -50,16 +50,13 @@ export const persistDrafts =
       }
     };
 
-    readDrafts(services, selectUserId(getState())).then(storedDrafts => {
-      if (!isStopped) {
-        savedDrafts = storedDrafts;
-        dispatch(draftsLoaded(storedDrafts));
-      }
-    });
-    const stopSaving = dispatch(persistState(selectDrafts, saveChangedDrafts));
-
-    return () => {
-      isStopped = true;
-      stopSaving();
+    const loadDrafts = storedDrafts => {
+      savedDrafts = storedDrafts;
+      dispatch(draftsLoaded(storedDrafts));
     };
+
+    return combineStopFunctions([
+      handleUnlessCancelled(readDrafts(services, selectUserId(getState())), loadDrafts),
+      dispatch(persistState(selectDrafts, saveChangedDrafts)),
+    ]);
   };

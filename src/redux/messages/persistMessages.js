@@ -1,9 +1,13 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectConversationsCollection } from '../conversations/conversationsSlice';
-import { selectReactions, selectReactionsByConversationId } from '../reactions/reactionsSlice';
+import {
+  selectReactionsByConversationId,
+  selectStoredReactions,
+} from '../reactions/reactionsSlice';
 import { selectUserId } from '../session/sessionSlice';
 import { combineStopFunctions } from '../startTasks';
+import { handleUnlessCancelled } from '../storage/handleUnlessCancelled';
 import { persistState } from '../storage/persistState';
 import { getUserStorage } from '../storage/scopedStorage';
 import { watchState } from '../watchState';
@@ -41,7 +45,7 @@ const buildEntry = (state, conversationId) => {
       messages.map(({ id }) => [id, history.deliveryStatusById[id]]),
     ),
     reactions: messages
-      .flatMap(message => selectReactions(state, message))
+      .flatMap(message => selectStoredReactions(state, message))
       .slice(-MAX_CACHED_REACTION_COUNT),
   };
 };
@@ -69,7 +73,6 @@ export const persistMessages =
   () =>
   (dispatch, getState, { services }) => {
     const userStorage = getUserStorage(services, selectUserId(getState()));
-    let isStopped = false;
     let savedIds = [];
     let savedSources = selectSources(getState());
 
@@ -88,23 +91,18 @@ export const persistMessages =
       savedSources = sources;
     };
 
-    const loadEntries = async () => {
-      const names = await userStorage.listNames(NAME_PREFIX);
-      const entries = Object.values(await userStorage.readMany(names)).filter(isValidEntry);
-      if (!isStopped) {
-        savedIds = names.map(name => name.slice(NAME_PREFIX.length));
-        dispatch(messageCacheLoaded(entries));
-        savedSources = selectSources(getState());
-        dispatch(discardLeftConversations());
-      }
+    const loadEntries = entryById => {
+      savedIds = Object.keys(entryById);
+      dispatch(messageCacheLoaded(Object.values(entryById).filter(isValidEntry)));
+      savedSources = selectSources(getState());
+      dispatch(discardLeftConversations());
     };
 
-    loadEntries();
     return combineStopFunctions([
+      handleUnlessCancelled(userStorage.readByPrefix(NAME_PREFIX), loadEntries),
       dispatch(persistState(selectSources, saveChanges)),
       dispatch(
         watchState(selectConversationsCollection, () => dispatch(discardLeftConversations())),
       ),
-      () => (isStopped = true),
     ]);
   };

@@ -3,12 +3,11 @@ import { getUserStorage } from '../storage/scopedStorage';
 import { outboxItemRemoved, outboxItemUpdated, selectOutboxItem } from './outboxSlice';
 
 // One key per item keeps every key far below Android's 2 MB limit, however long the queue is.
-const KEY_PREFIX = 'outbox/';
+const NAME_PREFIX = 'outbox/';
 
 export const readOutboxItems = async (services, userId) => {
-  const storage = getUserStorage(services, userId);
-  const itemByName = await storage.readMany(await storage.listNames(KEY_PREFIX));
-  return Object.values(itemByName).filter(Boolean);
+  const itemById = await getUserStorage(services, userId).readByPrefix(NAME_PREFIX);
+  return Object.values(itemById).filter(Boolean);
 };
 
 /** Writes the item's current state to the device, or removes its key if the item is gone. */
@@ -17,7 +16,7 @@ export const saveOutboxItem =
   (_dispatch, getState, { services }) => {
     const storage = getUserStorage(services, selectUserId(getState()));
     const item = selectOutboxItem(getState(), id);
-    return item ? storage.write(KEY_PREFIX + id, item) : storage.remove(KEY_PREFIX + id);
+    return item ? storage.write(NAME_PREFIX + id, item) : storage.remove(NAME_PREFIX + id);
   };
 
 export const updateOutboxItem = (id, changes) => dispatch => {

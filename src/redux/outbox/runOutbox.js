@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { selectIsForeground, selectIsOnline } from '../connection/connectionSlice';
 import { selectUserId } from '../session/sessionSlice';
 import { combineStopFunctions } from '../startTasks';
+import { handleUnlessCancelled } from '../storage/handleUnlessCancelled';
 import { watchState } from '../watchState';
 import { createRetryLoop } from './createRetryLoop';
 import { attemptCancellation, attemptSend } from './outboxAttempts';
@@ -36,7 +37,6 @@ export const runOutbox =
   () =>
   (dispatch, getState, { services }) => {
     const loopByKey = new Map();
-    let isStopped = false;
 
     const startLoop = item => {
       const attempt = ATTEMPT_BY_STATUS[item.status];
@@ -58,18 +58,12 @@ export const runOutbox =
 
     const skipBackoffs = () => loopByKey.forEach(loop => loop.skipBackoff());
 
-    readOutboxItems(services, selectUserId(getState())).then(items => {
-      if (!isStopped) {
-        dispatch(outboxLoaded(items));
-      }
-    });
-
     return combineStopFunctions([
+      handleUnlessCancelled(readOutboxItems(services, selectUserId(getState())), items =>
+        dispatch(outboxLoaded(items)),
+      ),
       dispatch(watchState(selectActiveItems, updateLoops)),
       dispatch(watchState(selectIsForeground, isForeground => isForeground && skipBackoffs())),
-      () => {
-        isStopped = true;
-        updateLoops([]);
-      },
+      () => updateLoops([]),
     ]);
   };

@@ -2,7 +2,25 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { selectBlocksByUserId } from '../friends/blocksSlice';
 import { selectUserId } from '../session/sessionSlice';
-import { selectReactions } from './reactionsSlice';
+import { applyReactionChange, reactionChangeQueue } from './reactionChanges';
+import { selectStoredReactions } from './reactionsSlice';
+
+/** A message's reactions, with the user's changes that the server has not answered. */
+export const selectReactions = createSelector(
+  [
+    selectStoredReactions,
+    reactionChangeQueue.selectWrites,
+    (_state, message) => message.conversationId,
+    (_state, message) => message.id,
+  ],
+  (reactions, changes, conversationId, messageId) =>
+    changes
+      .filter(
+        change =>
+          change.conversationId === conversationId && change.reaction.messageId === messageId,
+      )
+      .reduce(applyReactionChange, reactions),
+);
 
 /** A message's `{ emoji, userIds, isOwn }` groups, largest first, without blocked users. */
 export const selectReactionGroups = createSelector(

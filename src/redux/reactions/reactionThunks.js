@@ -1,7 +1,9 @@
 import { normalizeEmoji } from '../../../functions/shared/normalize.js';
-import { deleteReaction, saveReaction, subscribeToReactions } from '../../firebase/reactions';
+import { subscribeToReactions } from '../../firebase/reactions';
 import { selectUserId } from '../session/sessionSlice';
-import { reactionsReceived, reactionToggled, selectReactions } from './reactionsSlice';
+import { isSameReaction, reactionChangeQueue } from './reactionChanges';
+import { selectReactions } from './reactionSelectors';
+import { reactionsReceived } from './reactionsSlice';
 
 export const watchReactions =
   (conversationId, range) =>
@@ -11,24 +13,19 @@ export const watchReactions =
     });
 
 /**
- * Adds the user's reaction, or removes it if it is there. It shows at once, and the listener
- * undoes it if the server refuses. The promise stays pending while offline.
+ * Adds the user's reaction, or removes it if it is there. It shows at once, and is undone if the
+ * server refuses it. The promise stays pending while offline.
  */
-export const toggleReaction =
-  (message, emoji) =>
-  (dispatch, getState, { firebase }) => {
-    const { conversationId } = message;
-    const reaction = {
-      messageId: message.id,
-      userId: selectUserId(getState()),
-      emoji: normalizeEmoji(emoji),
-      messageCreatedAt: message.createdAt,
-    };
-    const isPresent = selectReactions(getState(), message).some(
-      other => other.userId === reaction.userId && other.emoji === reaction.emoji,
-    );
-
-    const write = (isPresent ? deleteReaction : saveReaction)(firebase, conversationId, reaction);
-    dispatch(reactionToggled({ conversationId, reaction }));
-    return write;
+export const toggleReaction = (message, emoji) => (dispatch, getState) => {
+  const reaction = {
+    messageId: message.id,
+    userId: selectUserId(getState()),
+    emoji: normalizeEmoji(emoji),
+    messageCreatedAt: message.createdAt,
   };
+  const isPresent = selectReactions(getState(), message).some(other =>
+    isSameReaction(reaction, other),
+  );
+  const change = { conversationId: message.conversationId, reaction, isAdded: !isPresent };
+  return dispatch(reactionChangeQueue.enqueueWrites([change]));
+};

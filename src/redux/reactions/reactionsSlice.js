@@ -1,11 +1,9 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 import { historiesDiscarded, messageCacheLoaded } from '../messages/messagesSlice';
+import { applyReactionChange, isSameReaction, reactionChangeQueue } from './reactionChanges';
 
 const NO_REACTIONS = [];
-
-const isSameReaction = (first, second) =>
-  first.userId === second.userId && first.emoji === second.emoji;
 
 const areSameReactions = (first, second) =>
   first.length === second.length &&
@@ -40,16 +38,14 @@ export const reactionsSlice = createSlice({
         }
       });
     },
-
-    reactionToggled: (state, { payload: { conversationId, reaction } }) => {
-      const stored = (state[conversationId] ??= {});
-      const list = stored[reaction.messageId] ?? NO_REACTIONS;
-      const others = list.filter(other => !isSameReaction(reaction, other));
-      stored[reaction.messageId] = others.length < list.length ? others : [...list, reaction];
-    },
   },
   extraReducers: builder =>
     builder
+      .addCase(reactionChangeQueue.actions.writeAccepted, (state, { payload: change }) => {
+        const stored = (state[change.conversationId] ??= {});
+        const { messageId } = change.reaction;
+        stored[messageId] = applyReactionChange(stored[messageId] ?? NO_REACTIONS, change);
+      })
       .addCase(messageCacheLoaded, (state, { payload: entries }) =>
         entries.forEach(({ conversationId, reactions }) => {
           state[conversationId] ??= groupByMessageId(reactions);
@@ -60,9 +56,9 @@ export const reactionsSlice = createSlice({
       ),
 });
 
-export const { reactionsReceived, reactionToggled } = reactionsSlice.actions;
+export const { reactionsReceived } = reactionsSlice.actions;
 
 export const selectReactionsByConversationId = state => state.reactions;
 
-export const selectReactions = (state, { conversationId, id }) =>
+export const selectStoredReactions = (state, { conversationId, id }) =>
   state.reactions[conversationId]?.[id] ?? NO_REACTIONS;

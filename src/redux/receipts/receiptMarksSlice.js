@@ -1,31 +1,18 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-const getMarkKey = ({ receiptId, fieldName }) => `${receiptId}/${fieldName}`;
+import { receiptMarkQueue } from './receiptMarkQueue';
 
-/**
- * The receipt timestamps that this device has set: `{ conversationId, receiptId, fieldName,
- * markedAt }`. A mark applies at once, and is unsaved until the server has answered its write.
- */
+/** The timestamps that this device has set, by receipt id. They apply before the server has them. */
 export const receiptMarksSlice = createSlice({
   name: 'receiptMarks',
-  initialState: { timesByReceiptId: {}, unsavedByKey: {} },
-  reducers: {
-    receiptsMarked: (state, { payload: marks }) =>
-      marks.forEach(mark => {
-        state.timesByReceiptId[mark.receiptId] ??= {};
-        state.timesByReceiptId[mark.receiptId][mark.fieldName] = mark.markedAt;
-        state.unsavedByKey[getMarkKey(mark)] = mark;
+  initialState: {},
+  reducers: {},
+  extraReducers: builder =>
+    builder.addCase(receiptMarkQueue.actions.writesQueued, (state, { payload: marks }) =>
+      marks.forEach(({ receiptId, fieldName, markedAt }) => {
+        state[receiptId] = { ...state[receiptId], [fieldName]: markedAt };
       }),
-    receiptMarkSaved: (state, { payload: mark }) => {
-      delete state.unsavedByKey[getMarkKey(mark)];
-    },
-  },
-  selectors: {
-    selectMarkedTimesByReceiptId: state => state.timesByReceiptId,
-    selectUnsavedMarksByKey: state => state.unsavedByKey,
-  },
+    ),
 });
 
-export const { receiptsMarked, receiptMarkSaved } = receiptMarksSlice.actions;
-export const { selectMarkedTimesByReceiptId, selectUnsavedMarksByKey } =
-  receiptMarksSlice.selectors;
+export const selectMarkedTimesByReceiptId = state => state.receiptMarks;

@@ -2,7 +2,7 @@ import { subscribeToMessageReceipts } from '../../firebase/receipts';
 import { deliveryStatusReceived } from '../messages/messagesSlice';
 import { getDeliveryStatus } from './deliveryStatus';
 import { selectPendingReceipt } from './pendingReceiptsSlice';
-import { receiptsMarked } from './receiptMarksSlice';
+import { receiptMarkQueue } from './receiptMarkQueue';
 
 const markReceipt =
   (messageId, fieldName) =>
@@ -10,9 +10,8 @@ const markReceipt =
     const receipt = selectPendingReceipt(getState(), messageId);
     if (receipt?.[fieldName] === null) {
       const { conversationId, id: receiptId } = receipt;
-      dispatch(
-        receiptsMarked([{ conversationId, receiptId, fieldName, markedAt: serverClock.getNow() }]),
-      );
+      const mark = { conversationId, receiptId, fieldName, markedAt: serverClock.getNow() };
+      dispatch(receiptMarkQueue.enqueueWrites([mark]));
     }
   };
 

@@ -5,8 +5,9 @@ import { runNotifications } from '../notifications/runNotifications';
 import { runOutbox } from '../outbox/runOutbox';
 import { syncPreferences } from '../preferences/syncPreferences';
 import { watchOwnProfile } from '../profiles/profileThunks';
+import { reactionChangeQueue } from '../reactions/reactionChanges';
 import { markReceiptsDelivered } from '../receipts/markReceiptsDelivered';
-import { saveReceiptMarks } from '../receipts/saveReceiptMarks';
+import { receiptMarkQueue } from '../receipts/receiptMarkQueue';
 import { syncUserCollections } from '../sync/syncUserCollections';
 import { persistUserCache } from '../sync/userCache';
 import { watchAccount } from './watchAccount';
@@ -23,6 +24,7 @@ export const SESSION_TASKS = [
   runOutbox,
   eraseDeletedMedia,
   markReceiptsDelivered,
-  saveReceiptMarks,
+  receiptMarkQueue.persistWrites,
+  reactionChangeQueue.persistWrites,
   runNotifications,
 ];

@@ -18,15 +18,23 @@ const createScopedStorage = (storage, scope) => {
       .filter(key => key.startsWith(getKey(namePrefix)))
       .map(key => key.slice(getKey('').length));
 
+  const readMany = async names => {
+    const textByKey = await storage.getMany(names.map(getKey));
+    return Object.fromEntries(names.map(name => [name, parseStoredValue(textByKey[getKey(name)])]));
+  };
+
+  /** Reads every name that starts with `namePrefix`. The result's keys omit that prefix. */
+  const readByPrefix = async namePrefix => {
+    const valueByName = await readMany(await listNames(namePrefix));
+    return Object.fromEntries(
+      Object.entries(valueByName).map(([name, value]) => [name.slice(namePrefix.length), value]),
+    );
+  };
+
   return {
-    listNames,
     read: async name => parseStoredValue(await storage.getItem(getKey(name))),
-    readMany: async names => {
-      const textByKey = await storage.getMany(names.map(getKey));
-      return Object.fromEntries(
-        names.map(name => [name, parseStoredValue(textByKey[getKey(name)])]),
-      );
-    },
+    readMany,
+    readByPrefix,
     write: (name, value) => storage.setItem(getKey(name), JSON.stringify(value)),
     remove: name => storage.removeItem(getKey(name)),
     clear: async () => storage.removeMany((await listNames()).map(getKey)),

@@ -8,7 +8,8 @@ import {
   persistMessages,
 } from '../../../src/redux/messages/persistMessages';
 import { PAGE_SIZE } from '../../../src/redux/messages/watchTimeline';
-import { reactionToggled, selectReactions } from '../../../src/redux/reactions/reactionsSlice';
+import { selectReactions } from '../../../src/redux/reactions/reactionSelectors';
+import { reactionsReceived } from '../../../src/redux/reactions/reactionsSlice';
 import { createTestContext } from '../support/createTestContext';
 import { ANA, createGroupConversation } from '../support/exampleData';
 import {
@@ -63,7 +64,9 @@ test('restores reactions after a restart', async () => {
   const reaction = createReaction(message, ANA, '👍');
   const app = await startApp();
   await app.receive('first', [message]);
-  await app.dispatchAndSave(reactionToggled({ conversationId: 'first', reaction }));
+  await app.dispatchAndSave(
+    reactionsReceived({ conversationId: 'first', range: { startAt: 0 }, reactions: [reaction] }),
+  );
 
   const { store } = await startApp();
 

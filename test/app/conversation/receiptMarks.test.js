@@ -1,7 +1,7 @@
 import { createFakeServices } from '../../../dev/fakes/createFakeServices.js';
 import { selectPendingReceipts } from '../../../src/redux/receipts/pendingReceiptsSlice';
+import { receiptMarkQueue } from '../../../src/redux/receipts/receiptMarkQueue';
 import { markMessageRevealed, markMessageSeen } from '../../../src/redux/receipts/receiptThunks';
-import { saveReceiptMarks } from '../../../src/redux/receipts/saveReceiptMarks';
 import { createTestContext } from '../support/createTestContext';
 import { createReceipt } from '../support/exampleData';
 import { createUnlockedMessage } from './support/exampleMessages';
@@ -12,12 +12,9 @@ const message = createUnlockedMessage('Hi');
 let services;
 
 const startApp = async ({ isOnline }) => {
-  const firestore = installFakeFirestore();
-  if (!isOnline) {
-    firestore.saveReceiptTime.mockReturnValue(new Promise(() => {}));
-  }
+  const firestore = installFakeFirestore({}, { isOnline });
   const { store } = createTestContext({ services, pendingReceipts: [createReceipt(message)] });
-  store.dispatch(saveReceiptMarks());
+  store.dispatch(receiptMarkQueue.persistWrites());
   await jest.runAllTimersAsync();
   return { store, firestore };
 };

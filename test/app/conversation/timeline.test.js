@@ -6,7 +6,7 @@ import {
   selectHistory,
 } from '../../../src/redux/messages/messagesSlice';
 import { PAGE_SIZE, watchTimeline } from '../../../src/redux/messages/watchTimeline';
-import { selectReactions } from '../../../src/redux/reactions/reactionsSlice';
+import { selectReactions } from '../../../src/redux/reactions/reactionSelectors';
 import { createTestContext } from '../support/createTestContext';
 import { ANA, createDirectConversation, createMessage, MIRA } from '../support/exampleData';
 import {

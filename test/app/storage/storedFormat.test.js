@@ -10,7 +10,7 @@ import { selectFriendIds } from '../../../src/redux/friends/friendshipsSlice';
 import { selectTimeline } from '../../../src/redux/messages/messageSelectors';
 import { selectOutboxItems } from '../../../src/redux/outbox/outboxSlice';
 import { selectPreferences } from '../../../src/redux/preferences/preferencesSlice';
-import { selectReactions } from '../../../src/redux/reactions/reactionsSlice';
+import { selectReactions } from '../../../src/redux/reactions/reactionSelectors';
 import { startApp } from '../../../src/redux/startApp';
 import storedData from './format1.json';
 

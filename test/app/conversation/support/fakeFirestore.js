@@ -18,9 +18,10 @@ const queryReactions = (reactions, { startAt, endBefore = Infinity }) =>
 
 /**
  * Replaces the listeners and writes of one conversation with lists in memory. `update` replaces
- * lists and notifies the listeners. Writes are mocks that resolve and change nothing.
+ * lists and notifies the listeners. Writes are mocks that change nothing, and that stay pending
+ * unless `isOnline`.
  */
-export const installFakeFirestore = initialData => {
+export const installFakeFirestore = (initialData, { isOnline = true } = {}) => {
   const data = { messages: [], reactions: [], receipts: [], typingIndicators: [], ...initialData };
   const listeners = new Set();
 
@@ -30,7 +31,8 @@ export const installFakeFirestore = initialData => {
     Promise.resolve().then(listener);
     return () => listeners.delete(listener);
   };
-  const mock = (api, name, implementation = async () => {}) =>
+  const answerWrite = () => (isOnline ? Promise.resolve() : new Promise(() => {}));
+  const mock = (api, name, implementation = answerWrite) =>
     jest.spyOn(api, name).mockReset().mockImplementation(implementation);
 
   mock(messagesApi, 'subscribeToMessages', (_firebase, _id, range, handlers) =>
@@ -51,7 +53,6 @@ export const installFakeFirestore = initialData => {
   const saveReceiptTime = mock(receiptsApi, 'saveReceiptTime');
 
   return {
-    saveReceiptTime,
     saveReaction: mock(reactionsApi, 'saveReaction'),
     deleteReaction: mock(reactionsApi, 'deleteReaction'),
     saveTypingIndicator: mock(typingApi, 'saveTypingIndicator'),

@@ -2,7 +2,6 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useEffect } from 'react';
 
-import { saveReceiptMarks } from '../../../../src/redux/receipts/saveReceiptMarks';
 import Text from '../../../../src/views/components/Text';
 import ConversationScreen from '../../../../src/views/conversation/ConversationScreen';
 import { createTestContext } from '../../support/createTestContext';
@@ -47,7 +46,6 @@ export const renderConversation = async ({
 } = {}) => {
   const firestore = installFakeFirestore({ messages, reactions, receipts, typingIndicators });
   const context = createTestContext({ conversations: [conversation], ...options });
-  context.store.dispatch(saveReceiptMarks());
 
   renderInApp(
     <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
