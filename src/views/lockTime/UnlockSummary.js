@@ -2,20 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { useServices } from '../../AppContext';
 import Icon from '../components/Icon';
 import ProgressRing from '../components/ProgressRing';
 import Text from '../components/Text';
 import useTimeFormatter from '../hooks/useTimeFormatter';
 import { DURATION_RANGE } from './wheelColumns';
 
-/** Returns "Buenos Aires" for "America/Argentina/Buenos_Aires". */
-const getTimeZoneCity = timeZone => timeZone.split('/').pop().replace(/_/g, ' ');
-
 const UnlockSummary = ({ unlockAt, nowMs }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { device } = useServices();
   const { formatRemaining, formatUnlockTime } = useTimeFormatter();
 
   return (
@@ -31,10 +26,7 @@ const UnlockSummary = ({ unlockAt, nowMs }) => {
           {formatUnlockTime(unlockAt, nowMs)}
         </Text>
         <Text variant="caption" color="onLockedBubbleVariant">
-          {t('composer.picker.summary', {
-            remaining: formatRemaining(unlockAt - nowMs),
-            city: getTimeZoneCity(device.getTimeZone()),
-          })}
+          {t('composer.picker.summary', { remaining: formatRemaining(unlockAt - nowMs) })}
         </Text>
       </View>
     </View>

@@ -67,7 +67,7 @@ describe('a duration', () => {
     pressOption('Minutes', '30 min');
 
     expect(screen.getByText('Unlocks tomorrow at 01:12')).toBeOnTheScreen();
-    expect(screen.getByText('in 6h 30m · Paris time')).toBeOnTheScreen();
+    expect(screen.getByText('in 6h 30m · local time')).toBeOnTheScreen();
   });
 
   test('a scroll selects the row on which it ends', async () => {
@@ -153,7 +153,7 @@ describe('an exact time', () => {
     pressOption('Hour', '08');
     confirm();
 
-    expect(screen.getByText('in 11h · Paris time')).toBeOnTheScreen();
+    expect(screen.getByText('in 11h · local time')).toBeOnTheScreen();
     expect(onConfirm).toHaveBeenCalledWith({ unlockAt: Date.parse('2027-03-28T06:00Z') });
   });
 
