@@ -9,6 +9,9 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('@sayem314/react-native-keep-awake', () => require('../native/support/keepAwakeMock'));
+jest.mock('react-native/Libraries/Settings/NativeSettingsManager', () =>
+  require('../native/support/settingsManagerMock'),
+);
 jest.mock('react-native-background-fetch', () => ({
   STATUS_AVAILABLE: 2,
   status: async () => 2,

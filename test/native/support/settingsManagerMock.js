@@ -1,0 +1,4 @@
+export default {
+  getConstants: () => ({ settings: {} }),
+  setValues: () => {},
+};
