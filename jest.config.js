@@ -17,6 +17,7 @@ const appProject = {
   preset: '@react-native/jest-preset',
   testMatch: ['<rootDir>/test/{app,native,release}/**/*.test.js'],
   setupFilesAfterEnv: ['<rootDir>/test/app/support/setUpJest.js'],
+  fakeTimers: { now: Date.parse('2027-03-10T12:00:00Z') },
   transform: {
     '\\.m?js$': 'babel-jest',
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',

@@ -24,10 +24,9 @@ const getScheduledIds = () => notifee.createTriggerNotification.mock.calls.map((
 
 beforeEach(() => {
   jest.clearAllMocks();
-  jest.useFakeTimers({ now: NOW });
+  jest.setSystemTime(NOW);
   notifee.getTriggerNotificationIds.mockResolvedValue([]);
 });
-afterEach(() => jest.useRealTimers());
 
 test('an alert is an exact alarm that fires while the device is idle', async () => {
   await replaceScheduledAlerts([createAlert()], OPTIONS);

@@ -17,7 +17,6 @@ let emitAppState;
 
 beforeEach(() => {
   screenState.isKeptAwake = false;
-  jest.useFakeTimers();
   sound = createSoundMock();
   createSound.mockImplementation(createSoundMock).mockReturnValueOnce(sound);
   FileSystem.stat.mockResolvedValue({ size: 160000 });
@@ -27,7 +26,6 @@ beforeEach(() => {
 });
 afterEach(() => {
   createSound.mockReset();
-  jest.useRealTimers();
 });
 
 test('it records mono AAC in an MPEG-4 file, with metering', async () => {

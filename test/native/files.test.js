@@ -10,7 +10,6 @@ const DOWNLOAD_URL = 'https://media.example/object';
 const getTemporaryPath = () => FileSystem.fetchManaged.mock.lastCall[1].path;
 
 beforeEach(() => jest.resetAllMocks());
-afterEach(() => jest.useRealTimers());
 
 test('getUri percent-encodes the absolute path', () => {
   expect(files.getUri('mira/a.jpg')).toBe('file:///app/My%20Documents/private/mira/a.jpg');
@@ -103,7 +102,6 @@ test('download rejects with the HTTP status and discards the error body', async 
 });
 
 test('a stalled download is cancelled', async () => {
-  jest.useFakeTimers();
   const request = {};
   request.result = new Promise((_resolve, reject) => {
     request.cancel = () => reject(new Error('Canceled'));

@@ -8,7 +8,6 @@ jest.mock('../../release.config.json', () => require('./releaseConfig.fixture.js
 
 // With a cold cache, Jest transforms the whole app on this first import.
 const IMPORT_TIMEOUT_MS = 300000;
-const START_TIMEOUT_MS = 30000;
 
 const removeApisMissingInHermes = () => {
   delete global.crypto;
@@ -37,13 +36,7 @@ describe(`the release entry on ${Platform.OS}`, () => {
 
     render(<Root />);
 
-    expect(
-      await screen.findByRole(
-        'button',
-        { name: 'Continue as guest' },
-        { timeout: START_TIMEOUT_MS },
-      ),
-    ).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Continue as guest' })).toBeOnTheScreen();
   });
 
   test('completes a headless refresh while signed out', async () => {

@@ -29,7 +29,6 @@ const saveProfile = async (username, displayName) => {
 const runTimers = () => act(() => jest.runOnlyPendingTimersAsync());
 
 beforeEach(() => {
-  jest.useFakeTimers();
   signOutOfAuth.mockClear();
 });
 

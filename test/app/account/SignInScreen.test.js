@@ -45,7 +45,6 @@ const expectGuestUnchanged = ({ callFunction }) => {
 };
 
 beforeEach(() => {
-  jest.useFakeTimers();
   [
     linkWithCredential,
     sendPasswordResetEmail,

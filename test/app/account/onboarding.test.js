@@ -22,7 +22,6 @@ const pressButton = name => userEvent.press(screen.getByRole('button', { name })
 const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 beforeEach(() => {
-  jest.useFakeTimers();
   signInAnonymously.mockReset().mockReturnValue(new Promise(() => {}));
 });
 

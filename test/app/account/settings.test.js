@@ -16,7 +16,6 @@ jest.mock('../../../src/firebase/auth');
 const pressButton = name => userEvent.press(screen.getByRole('button', { name }));
 
 beforeEach(() => {
-  jest.useFakeTimers();
   signOutOfAuth.mockClear();
 });
 

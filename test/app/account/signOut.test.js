@@ -10,7 +10,6 @@ jest.mock('../../../src/redux/session/sessionTasks', () => ({
 }));
 
 test('stores nothing for a user after they have signed out', async () => {
-  jest.useFakeTimers();
   const { store, services } = createTestContext();
   store.dispatch(runSessions());
   await jest.runAllTimersAsync();

@@ -24,7 +24,6 @@ const startWatching = () => {
 };
 
 beforeEach(() => {
-  jest.useFakeTimers();
   jest.clearAllMocks();
 });
 

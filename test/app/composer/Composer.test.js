@@ -15,9 +15,6 @@ jest.mock('../../../src/redux/messages/messageThunks', () => ({
 
 const typeText = text => fireEvent.changeText(screen.getByLabelText('Message'), text);
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('Send queues the text for an hour and empties the field', async () => {
   const { getOutboxItems } = await renderComposer();
   typeText('See you Saturday');

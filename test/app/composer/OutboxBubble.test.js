@@ -31,9 +31,6 @@ const renderBubble = (overrides, { isReadOnly = false } = {}) => {
   return renderInApp(<OutboxBubble messageId="item" />, context).store;
 };
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('a queued send shows "Sending…" and not its content', () => {
   renderBubble();
 

@@ -17,9 +17,6 @@ const fireOnRecordButton = (eventName, pageX = 200) =>
 const advanceRecording = (audioRecorder, durationSec) =>
   act(async () => audioRecorder.advance(durationSec * SECOND_MS));
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('holding', () => {
   test('releasing keeps the recording for preview', async () => {
     const { audioRecorder } = await renderComposer();

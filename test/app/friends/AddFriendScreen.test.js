@@ -6,8 +6,6 @@ import { ANA, createFriendship, MIRA, YUSUF } from '../support/exampleData';
 import { createRefusingCaller, pressButton, typeInto } from '../support/interactions';
 import { renderSocialScreen } from '../support/renderSocialScreen';
 
-jest.useFakeTimers();
-
 const passDebounceInterval = () => act(() => jest.advanceTimersByTimeAsync(SEARCH_DEBOUNCE_MS));
 
 const searchFor = text => {

@@ -5,8 +5,6 @@ import { ANA, createFriendship, MIRA, YUSUF } from '../support/exampleData';
 import { createRefusingCaller, pressButton, pressByRole } from '../support/interactions';
 import { renderSocialScreen } from '../support/renderSocialScreen';
 
-jest.useFakeTimers();
-
 const REQUEST_FROM_ANA = createFriendship(ANA, MIRA, 'pending');
 const REQUEST_TO_YUSUF = createFriendship(MIRA, YUSUF, 'pending');
 

@@ -1,8 +1,6 @@
 import { pressButton } from '../support/interactions';
 import { renderSocialScreen } from '../support/renderSocialScreen';
 
-jest.useFakeTimers();
-
 test('copies the username', async () => {
   const { services } = await renderSocialScreen('MyQr');
 

@@ -8,8 +8,6 @@ import { createTestContext } from '../support/createTestContext';
 import { ANA } from '../support/exampleData';
 import { renderInApp } from '../support/renderInApp';
 
-jest.useFakeTimers();
-
 const renderHandler = ({ isReady = true, initialUrl = null } = {}) => {
   const links = createFakeLinks(initialUrl);
   renderInApp(

@@ -8,8 +8,6 @@ import { ANA, createFriendship, MIRA } from '../support/exampleData';
 import { createRefusingCaller, pressButton } from '../support/interactions';
 import { renderInApp } from '../support/renderInApp';
 
-jest.useFakeTimers();
-
 jest.mock('../../../src/firebase/profiles', () => ({ subscribeToProfile: () => () => {} }));
 
 const FRIENDS_WITH_ANA = { friendships: [createFriendship(MIRA, ANA)] };

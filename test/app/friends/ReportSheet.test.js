@@ -6,8 +6,6 @@ import { ANA, YUSUF } from '../support/exampleData';
 import { createRefusingCaller, pressButton, pressByRole, typeInto } from '../support/interactions';
 import { renderInApp } from '../support/renderInApp';
 
-jest.useFakeTimers();
-
 const COMMENT_LABEL = 'Comment (optional)';
 const USER_TARGET = { userId: ANA.id };
 

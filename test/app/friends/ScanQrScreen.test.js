@@ -7,8 +7,6 @@ import { ANA, createFriendship, MIRA, YUSUF } from '../support/exampleData';
 import { pressButton } from '../support/interactions';
 import { renderSocialScreen } from '../support/renderSocialScreen';
 
-jest.useFakeTimers();
-
 const renderScanner = async ({ status = 'granted', requestResult, ...options } = {}) => {
   const services = createFakeServices();
   services.permissions.setStatus('camera', status);

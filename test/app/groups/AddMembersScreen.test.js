@@ -10,8 +10,6 @@ import {
 import { createRefusingCaller, pressButton, pressByRole } from '../support/interactions';
 import { renderSocialScreen } from '../support/renderSocialScreen';
 
-jest.useFakeTimers();
-
 const renderAddMembers = (memberIds, options) =>
   renderSocialScreen('AddMembers', {
     conversations: [createGroupConversation({ memberIds })],

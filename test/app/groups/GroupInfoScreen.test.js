@@ -6,8 +6,6 @@ import { ANA, createGroupConversation, MIRA, YUSUF } from '../support/exampleDat
 import { createRefusingCaller, pressButton, typeInto } from '../support/interactions';
 import { renderSocialScreen } from '../support/renderSocialScreen';
 
-jest.useFakeTimers();
-
 jest.mock('../../../src/firebase/conversationSettings', () => ({
   saveIsMuted: jest.fn(async () => {}),
 }));

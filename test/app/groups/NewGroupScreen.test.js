@@ -4,8 +4,6 @@ import { ANA, createFriendship, MIRA, YUSUF } from '../support/exampleData';
 import { createRefusingCaller, pressButton, pressByRole, typeInto } from '../support/interactions';
 import { renderSocialScreen } from '../support/renderSocialScreen';
 
-jest.useFakeTimers();
-
 const LEA = { ...ANA, id: 'lea', username: 'octopus', displayName: 'Léa' };
 
 const renderNewGroup = options =>

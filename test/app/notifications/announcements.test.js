@@ -18,8 +18,7 @@ import {
 
 const NOW_MS = 10 * HOUR_MS;
 
-beforeEach(() => jest.useFakeTimers({ now: NOW_MS }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(NOW_MS));
 
 const createContext = ({ isForeground, message, ...collections }) => {
   const context = createTestContext({

@@ -13,8 +13,7 @@ import {
 
 const conversation = createDirectConversation();
 
-beforeEach(() => jest.useFakeTimers({ now: 0 }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(0));
 
 const startWithMessages = (messages, collections) => {
   const context = createTestContext({ conversations: [conversation], ...collections });

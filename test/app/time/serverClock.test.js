@@ -4,8 +4,7 @@ import { DAY_MS, MINUTE_MS } from '../../../src/time/durations';
 
 const SERVER_TIME_MS = Date.parse('2027-01-10T12:00:00Z');
 
-beforeEach(() => jest.useFakeTimers({ now: SERVER_TIME_MS - DAY_MS }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(SERVER_TIME_MS - DAY_MS));
 
 describe('server clock', () => {
   test('places the server time at the midpoint of the round trip', () => {

@@ -7,8 +7,7 @@ import { createTestContext } from '../support/createTestContext';
 
 const START_MS = Date.parse('2027-01-10T12:00:00Z');
 
-beforeEach(() => jest.useFakeTimers({ now: START_MS }));
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.setSystemTime(START_MS));
 
 /** Moves the wall clock but not the monotonic clock, as device sleep and a clock change both do. */
 const moveWallClockInBackground = async ({ store }, durationMs) => {
