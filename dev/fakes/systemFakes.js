@@ -24,7 +24,12 @@ export const createFakeNetwork = (isOnline = true) => {
 
 export const createFakeAppState = () => {
   const { subscribe, getValue, setValue } = createObservable(true);
-  return { subscribe, isForeground: getValue, setForeground: setValue };
+  return {
+    subscribe,
+    delaySuspension: () => () => {},
+    isForeground: getValue,
+    setForeground: setValue,
+  };
 };
 
 export const createFakeDevice = ({

@@ -1,4 +1,4 @@
-import { appState } from './appState';
+import { createAppState } from './appState';
 import { createAudioPlayer } from './audioPlayer';
 import { createAudioRecorder } from './audioRecorder';
 import { clipboard } from './clipboard';
@@ -22,7 +22,7 @@ export const createNativeServices = ({ firebaseOptions, config, pushTransport })
   config,
   storage,
   network: createNetwork(),
-  appState,
+  appState: createAppState(),
   device: createDevice(),
   layoutDirection,
   clipboard,

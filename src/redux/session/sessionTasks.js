@@ -1,3 +1,4 @@
+import { finishSendsInBackground } from '../connection/finishSendsInBackground';
 import { persistDrafts } from '../drafts/persistDrafts';
 import { eraseDeletedMedia } from '../media/eraseDeletedMedia';
 import { persistMessages } from '../messages/persistMessages';
@@ -22,6 +23,7 @@ export const SESSION_TASKS = [
   persistMessages,
   persistDrafts,
   runOutbox,
+  finishSendsInBackground,
   eraseDeletedMedia,
   markReceiptsDelivered,
   receiptMarkQueue.persistWrites,

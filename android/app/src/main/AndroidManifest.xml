@@ -6,6 +6,7 @@
     <uses-permission android:name="android.permission.RECORD_AUDIO" />
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
     <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" />
+    <uses-permission android:name="android.permission.WAKE_LOCK" />
 
     <!-- Libraries merge these in for features that the app does not use. -->
     <uses-permission android:name="android.permission.ACCESS_NOTIFICATION_POLICY" tools:node="remove" />
@@ -48,5 +49,8 @@
                 <data android:scheme="tillthen" />
             </intent-filter>
         </activity>
+        <service
+            android:name=".PendingWorkService"
+            android:exported="false" />
     </application>
 </manifest>
