@@ -2,15 +2,13 @@ import { ERROR_REASONS } from '../../../functions/shared/errorReasons.js';
 import { getMessageContent, subscribeToMessage } from '../../firebase/messages';
 import { startWhenReceiptsSynced } from '../receipts/startWhenReceiptsSynced';
 import { selectUserId } from '../session/sessionSlice';
-import { messagesReceived, messageUnavailable } from './messagesSlice';
+import { messageDeleted, messagesReceived, messageUnavailable } from './messagesSlice';
 
 const CONTENT_RETRY_DELAY_MS = 2000;
 const MAX_CONTENT_RETRY_COUNT = 5;
 
 const storeMessage = message =>
   messagesReceived({ conversationId: message.conversationId, messages: [message] });
-
-const storeAsDeleted = message => storeMessage({ ...message, state: 'deleted', content: null });
 
 const getMessageInput = ({ conversationId, id }) => ({ conversationId, messageId: id });
 
@@ -58,7 +56,7 @@ export const fetchMessageContent =
       if (content) {
         dispatch(storeMessage({ ...message, state: 'unlocked', content }));
       } else if (result.error?.reason === ERROR_REASONS.messageDeleted) {
-        dispatch(storeAsDeleted(message));
+        dispatch(messageDeleted(message));
       } else if (retryCount < MAX_CONTENT_RETRY_COUNT) {
         retryTimer = setTimeout(() => attemptFetch(retryCount + 1), CONTENT_RETRY_DELAY_MS);
       } else {
@@ -78,6 +76,6 @@ export const deleteMessage =
   async (dispatch, getState, { callFunction }) => {
     await callFunction('deleteMessage', getMessageInput(message));
     if (selectUserId(getState()) === message.senderId) {
-      dispatch(storeAsDeleted(message));
+      dispatch(messageDeleted(message));
     }
   };

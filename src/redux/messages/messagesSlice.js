@@ -27,7 +27,7 @@ const getHistory = (state, conversationId) => {
 
 const STATE_ORDER = ['locked', 'unlocked', 'deleted'];
 
-// `getContent` can be ahead of the listener, so a message never returns to an earlier state.
+// `getContent` can be ahead of the listener, so an earlier state never replaces a later one.
 const storeMessages = (history, messages) =>
   messages.forEach(message => {
     const stored = history.byId[message.id];
@@ -51,6 +51,16 @@ export const messagesSlice = createSlice({
     /** `message` is from the response of `sendMessage`. */
     messageAccepted: (state, { payload: { conversationId, message } }) => {
       getHistory(state, conversationId).byId[message.id] ??= toMessage(conversationId, message);
+    },
+
+    messageDeleted: (state, { payload: message }) =>
+      storeMessages(getHistory(state, message.conversationId), [
+        { ...message, state: 'deleted', content: null },
+      ]),
+
+    /** The message is covered again, until the listener or `getContent` delivers its content. */
+    contentDiscarded: (state, { payload: { conversationId, messageId } }) => {
+      Object.assign(state[conversationId].byId[messageId], { state: 'locked', content: null });
     },
 
     messageUnavailable: (state, { payload: { conversationId, messageId } }) => {
@@ -107,10 +117,12 @@ export const messagesSlice = createSlice({
 });
 
 export const {
+  contentDiscarded,
   deliveryStatusReceived,
   historiesDiscarded,
   messageAccepted,
   messageCacheLoaded,
+  messageDeleted,
   messagesReceived,
   messageUnavailable,
   olderMessagesRequested,

@@ -5,19 +5,16 @@ import {
   selectReactionsByConversationId,
   selectStoredReactions,
 } from '../reactions/reactionsSlice';
+import { selectServerReceiptsById } from '../receipts/pendingReceiptsSlice';
 import { selectUserId } from '../session/sessionSlice';
 import { combineStopFunctions } from '../startTasks';
 import { handleUnlessCancelled } from '../storage/handleUnlessCancelled';
 import { persistState } from '../storage/persistState';
 import { getUserStorage } from '../storage/scopedStorage';
 import { watchState } from '../watchState';
+import { invalidateByConversations, invalidateByReceipts } from './cacheInvalidation';
 import { selectTimeline } from './messageSelectors';
-import {
-  historiesDiscarded,
-  messageCacheLoaded,
-  selectHistories,
-  selectHistory,
-} from './messagesSlice';
+import { messageCacheLoaded, selectHistories, selectHistory } from './messagesSlice';
 import { PAGE_SIZE } from './watchTimeline';
 
 export const MAX_CACHED_CONVERSATION_COUNT = 50;
@@ -60,14 +57,6 @@ const getMostRecentConversationIds = state =>
     .slice(0, MAX_CACHED_CONVERSATION_COUNT)
     .map(({ id }) => id);
 
-const discardLeftConversations = () => (dispatch, getState) => {
-  const { byId, isSynced } = selectConversationsCollection(getState());
-  const leftIds = Object.keys(selectHistories(getState())).filter(id => !(id in byId));
-  if (isSynced && leftIds.length > 0) {
-    dispatch(historiesDiscarded(leftIds));
-  }
-};
-
 /** Keeps the latest page of the most recent conversations on the device, one key for each. */
 export const persistMessages =
   () =>
@@ -95,14 +84,19 @@ export const persistMessages =
       savedIds = Object.keys(entryById);
       dispatch(messageCacheLoaded(Object.values(entryById).filter(isValidEntry)));
       savedSources = selectSources(getState());
-      dispatch(discardLeftConversations());
+      dispatch(invalidateByConversations());
     };
 
     return combineStopFunctions([
       handleUnlessCancelled(userStorage.readByPrefix(NAME_PREFIX), loadEntries),
       dispatch(persistState(selectSources, saveChanges)),
       dispatch(
-        watchState(selectConversationsCollection, () => dispatch(discardLeftConversations())),
+        watchState(selectConversationsCollection, () => dispatch(invalidateByConversations())),
+      ),
+      dispatch(
+        watchState(selectServerReceiptsById, (receiptsById, previousReceiptsById) =>
+          dispatch(invalidateByReceipts(receiptsById, previousReceiptsById)),
+        ),
       ),
     ]);
   };

@@ -8,6 +8,8 @@ import { selectMarkedTimesByReceiptId } from './receiptMarksSlice';
 /** The user's own receipts for the messages that they have not opened yet. */
 export const pendingReceiptsSlice = createSyncedSlice('pendingReceipts');
 
+export const selectServerReceiptsById = state => state.pendingReceipts.byId;
+
 /** Includes the timestamps that this device has set and the server may not have yet. */
 export const selectPendingReceipts = createSelector(
   [state => state.pendingReceipts.list, selectMarkedTimesByReceiptId],
