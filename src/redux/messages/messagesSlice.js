@@ -6,6 +6,7 @@ import { toMessage } from '../../firebase/messages';
  * What is known of one conversation. `byId` also holds single messages, such as quoted ones.
  * The timeline is the part without gaps, from `startCursor` (`{ createdAt, id }`) on. The cursor is
  * null until a page has been loaded, and `isLive` is true while the pages have listeners.
+ * `watcherCount` counts the callers of `watchTimeline`, which share those listeners.
  */
 const createHistory = () => ({
   byId: {},
@@ -13,6 +14,7 @@ const createHistory = () => ({
   deliveryStatusById: {},
   startCursor: null,
   hasOlderMessages: true,
+  watcherCount: 0,
   isLive: false,
   pageRequest: null,
   error: null,
@@ -96,9 +98,17 @@ export const messagesSlice = createSlice({
       getHistory(state, conversationId).error = error;
     },
 
-    timelineClosed: (state, { payload: conversationId }) => {
-      if (conversationId in state) {
-        Object.assign(state[conversationId], { isLive: false, pageRequest: null, error: null });
+    watcherAdded: (state, { payload: conversationId }) => {
+      getHistory(state, conversationId).watcherCount += 1;
+    },
+
+    watcherRemoved: (state, { payload: conversationId }) => {
+      // The history is discarded first when the user leaves the conversation or signs out.
+      const history = state[conversationId];
+      if (history?.watcherCount > 1) {
+        history.watcherCount -= 1;
+      } else if (history) {
+        Object.assign(history, { watcherCount: 0, isLive: false, pageRequest: null, error: null });
       }
     },
 
@@ -128,7 +138,8 @@ export const {
   olderMessagesRequested,
   pageFailed,
   pageReceived,
-  timelineClosed,
+  watcherAdded,
+  watcherRemoved,
 } = messagesSlice.actions;
 
 export const selectHistories = state => state.messages;

@@ -3,16 +3,20 @@ import { selectConversationById } from '../conversations/conversationsSlice';
 import { watchReactions } from '../reactions/reactionThunks';
 import { startWhenReceiptsSynced } from '../receipts/startWhenReceiptsSynced';
 import { selectUserId } from '../session/sessionSlice';
+import { combineStopFunctions } from '../startTasks';
 import { watchState } from '../watchState';
 import {
   messagesReceived,
   pageFailed,
   pageReceived,
   selectHistory,
-  timelineClosed,
+  watcherAdded,
+  watcherRemoved,
 } from './messagesSlice';
 
 export const PAGE_SIZE = 30;
+
+const PRELOAD_DURATION_MS = 2000;
 
 /** Returns where a page begins, and whether older messages may exist. */
 const getPageBoundary = (messages, { startAt, maxCount }, joinedAt) => {
@@ -83,15 +87,31 @@ const startListeners =
       ),
     );
 
-    return () => {
-      stopFunctions.forEach(stop => stop());
-      dispatch(timelineClosed(conversationId));
-    };
+    return combineStopFunctions(stopFunctions);
   };
+
+const listenWhileWatched = conversationId => dispatch => {
+  const selectIsWatched = state => selectHistory(state, conversationId).watcherCount > 0;
+  const stop = combineStopFunctions([
+    dispatch(startWhenReceiptsSynced(() => dispatch(startListeners(conversationId)))),
+    dispatch(watchState(selectIsWatched, () => stop())),
+  ]);
+};
 
 /**
  * Listens to the latest page of a conversation, to new messages, to each older page that
- * `olderMessagesRequested` asks for, and to the reactions of all of them. Returns a stop function.
+ * `olderMessagesRequested` asks for, and to the reactions of all of them. Concurrent callers share
+ * the listeners. Returns a stop function.
  */
-export const watchTimeline = conversationId => dispatch =>
-  dispatch(startWhenReceiptsSynced(() => dispatch(startListeners(conversationId))));
+export const watchTimeline = conversationId => (dispatch, getState) => {
+  dispatch(watcherAdded(conversationId));
+  if (selectHistory(getState(), conversationId).watcherCount === 1) {
+    dispatch(listenWhileWatched(conversationId));
+  }
+  return () => dispatch(watcherRemoved(conversationId));
+};
+
+/** Starts the listeners of a conversation ahead of its screen, and holds them until it mounts. */
+export const preloadTimeline = conversationId => dispatch => {
+  setTimeout(dispatch(watchTimeline(conversationId)), PRELOAD_DURATION_MS);
+};

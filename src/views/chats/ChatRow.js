@@ -1,9 +1,10 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { selectConversationById } from '../../redux/conversations/conversationsSlice';
+import { preloadTimeline } from '../../redux/messages/watchTimeline';
 import { getStartOfDay } from '../../time/calendar';
 import Avatar from '../components/Avatar';
 import Badge from '../components/Badge';
@@ -36,9 +37,16 @@ const ChatRow = ({
   onOpenMenu,
 }) => {
   const { t } = useTranslation();
+  const dispatch = useDispatch();
   const openConversation = useOpenConversation();
   const conversation = useSelector(state => selectConversationById(state, conversationId));
   const { name, avatar } = useConversationIdentity(conversation);
+
+  const openChat = () => {
+    dispatch(preloadTimeline(conversationId));
+    // The zero delay lets Firestore send the query before the screen's render blocks the thread.
+    setTimeout(() => openConversation(conversationId, unopenedMessageId ?? undefined), 0);
+  };
 
   return (
     <ListRow
@@ -71,7 +79,7 @@ const ChatRow = ({
           </View>
         </View>
       }
-      onPress={() => openConversation(conversationId, unopenedMessageId ?? undefined)}
+      onPress={openChat}
       onLongPress={() => onOpenMenu(conversationId)}
       accessibilityActions={[{ name: 'openMenu', label: t('chats.options') }]}
       onAccessibilityAction={() => onOpenMenu(conversationId)}

@@ -5,8 +5,9 @@ import {
   olderMessagesRequested,
   selectHistory,
 } from '../../../src/redux/messages/messagesSlice';
-import { PAGE_SIZE, watchTimeline } from '../../../src/redux/messages/watchTimeline';
+import { PAGE_SIZE, preloadTimeline, watchTimeline } from '../../../src/redux/messages/watchTimeline';
 import { selectReactions } from '../../../src/redux/reactions/reactionSelectors';
+import { authUserChanged } from '../../../src/redux/session/sessionSlice';
 import { createTestContext } from '../support/createTestContext';
 import { ANA, createDirectConversation, createMessage, MIRA } from '../support/exampleData';
 import {
@@ -146,5 +147,45 @@ test('stops the listeners of every page', async () => {
 
   stop();
 
+  expect(firestore.getListenerCount()).toBe(0);
+});
+
+test('a second watcher adds no listener', async () => {
+  const { firestore, store } = await openTimeline();
+  const expectedListenerCount = firestore.getListenerCount();
+
+  store.dispatch(watchTimeline(conversationId));
+  await jest.runAllTimersAsync();
+
+  expect(firestore.getListenerCount()).toBe(expectedListenerCount);
+});
+
+test('stays live until its last watcher stops', async () => {
+  const { firestore, store, stop, getMessages } = await openTimeline();
+  const arrival = createMessage({ createdAt: Date.now() + 1 });
+  store.dispatch(watchTimeline(conversationId));
+
+  stop();
+  firestore.update({ messages: [arrival] });
+
+  expect(getMessages()).toEqual([arrival]);
+});
+
+test('stops its listeners at sign-out', async () => {
+  const { firestore, store } = await openTimeline();
+
+  store.dispatch(authUserChanged(null));
+
+  expect(firestore.getListenerCount()).toBe(0);
+});
+
+test('a preload that no screen takes over stops by itself', async () => {
+  const firestore = installFakeFirestore({ messages: createNotes(1) });
+  const { store } = createTestContext({ conversations: [createDirectConversation()] });
+
+  store.dispatch(preloadTimeline(conversationId));
+  await jest.runAllTimersAsync();
+
+  expect(selectTimeline(store.getState(), conversationId)).toHaveLength(1);
   expect(firestore.getListenerCount()).toBe(0);
 });

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { selectIsOnline } from '../../../redux/connection/connectionSlice';
@@ -25,7 +25,8 @@ const useTimelineStatus = conversationId => {
       : OFFLINE_ERROR,
   );
 
-  useEffect(() => dispatch(watchTimeline(conversationId)), [conversationId, dispatch]);
+  // A layout effect, so that Firestore sends this query before those of the screen's other effects.
+  useLayoutEffect(() => dispatch(watchTimeline(conversationId)), [conversationId, dispatch]);
 
   return { isLoaded, isLive, isSettled: isLive || error !== null, hasOlderMessages, error };
 };
