@@ -37,14 +37,20 @@ const getWheel = (page, name) => page.getByRole('slider', { name });
 const getOption = (page, wheelName, text) =>
   getWheel(page, wheelName).getByText(text, { exact: true }).locator('..');
 
-test('Check 3: a 4-minute and a 49-hour lock are disabled', async ({ openPhone }) => {
+test('Check 3: a 4-minute lock is disabled', async ({ openPhone }) => {
   const { page } = await openMirasChat(openPhone);
   await openLockTimePicker(page, t);
 
   await getOption(page, 'Hours', '0 h').click();
   await expect(getOption(page, 'Minutes', '4 min')).toHaveAttribute('aria-disabled', 'true');
   await expect(getWheel(page, 'Minutes')).toHaveAttribute('aria-valuetext', '5 min');
+});
 
+test('Check 3: a 49-hour lock is disabled', async ({ openPhone }) => {
+  const { page } = await openMirasChat(openPhone);
+  await openLockTimePicker(page, t);
+
+  // The picker must be at rest: Chromium discards mouse-wheel input during an animated scroll.
   await getWheel(page, 'Hours').hover();
   await page.mouse.wheel(0, 5000);
   await expect(getOption(page, 'Hours', '49 h')).toHaveAttribute('aria-disabled', 'true');
