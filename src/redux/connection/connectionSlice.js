@@ -14,8 +14,9 @@ export const connectionSlice = createSlice({
   selectors: {
     selectIsOnline: state => state.isOnline,
     selectIsForeground: state => state.isForeground,
+    selectIsActive: state => state.isOnline && state.isForeground,
   },
 });
 
 export const { networkChanged, appStateChanged } = connectionSlice.actions;
-export const { selectIsOnline, selectIsForeground } = connectionSlice.selectors;
+export const { selectIsOnline, selectIsForeground, selectIsActive } = connectionSlice.selectors;

@@ -1,14 +1,7 @@
 import { reconnectFirestore } from '../../firebase/subscriptions';
 import { combineStopFunctions } from '../startTasks';
 import { watchState } from '../watchState';
-import {
-  appStateChanged,
-  networkChanged,
-  selectIsForeground,
-  selectIsOnline,
-} from './connectionSlice';
-
-export const selectIsActive = state => selectIsOnline(state) && selectIsForeground(state);
+import { appStateChanged, networkChanged, selectIsActive } from './connectionSlice';
 
 export const reconnect =
   () =>

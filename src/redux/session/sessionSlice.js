@@ -8,7 +8,7 @@ export const sessionSlice = createSlice({
     isRestored: false,
     user: null,
     profileError: null,
-    isSwitchingAccount: false,
+    isDeletingGuest: false,
     refusalCount: 0,
     endReason: null,
   },
@@ -23,11 +23,11 @@ export const sessionSlice = createSlice({
     ownProfileRetried: state => {
       state.profileError = null;
     },
-    accountSwitchStarted: state => {
-      state.isSwitchingAccount = true;
+    guestDeletionStarted: state => {
+      state.isDeletingGuest = true;
     },
-    accountSwitchFailed: state => {
-      state.isSwitchingAccount = false;
+    guestDeletionFailed: state => {
+      state.isDeletingGuest = false;
     },
     /** The server refused a request in a way that suggests a revoked session or deleted account. */
     sessionRefused: state => {
@@ -50,7 +50,7 @@ export const sessionSlice = createSlice({
     selectUserId: state => state.user?.id ?? null,
     selectIsGuest: ({ user }) => Boolean(user?.isAnonymous && !user.email),
     selectOwnProfileError: state => state.profileError,
-    selectIsSwitchingAccount: state => state.isSwitchingAccount,
+    selectIsDeletingGuest: state => state.isDeletingGuest,
     selectSessionRefusalCount: state => state.refusalCount,
     selectSessionEndReason: state => state.endReason,
   },
@@ -60,8 +60,8 @@ export const {
   authUserChanged,
   ownProfileFailed,
   ownProfileRetried,
-  accountSwitchStarted,
-  accountSwitchFailed,
+  guestDeletionStarted,
+  guestDeletionFailed,
   sessionRefused,
   sessionEnded,
 } = sessionSlice.actions;
@@ -71,7 +71,7 @@ export const {
   selectUserId,
   selectIsGuest,
   selectOwnProfileError,
-  selectIsSwitchingAccount,
+  selectIsDeletingGuest,
   selectSessionRefusalCount,
   selectSessionEndReason,
 } = sessionSlice.selectors;

@@ -1,14 +1,10 @@
 import { ERROR_REASONS } from '../../../functions/shared/errorReasons.js';
 import { signOutOfAuth } from '../../firebase/auth';
+import { selectIsOnline } from '../connection/connectionSlice';
 import { reconnect } from '../connection/connectionThunks';
 import { unregisterDevice } from '../notifications/deviceRegistration';
-import {
-  accountSwitchStarted,
-  ownProfileRetried,
-  selectIsGuest,
-  selectUserId,
-  sessionEnded,
-} from './sessionSlice';
+import { deleteGuest } from './deleteGuest';
+import { ownProfileRetried, selectIsGuest, selectUserId, sessionEnded } from './sessionSlice';
 
 const EMPTY_GUEST_DELETION_TIMEOUT_MS = 3000;
 
@@ -17,12 +13,19 @@ export const retryOwnProfile = () => dispatch => {
   return dispatch(reconnect());
 };
 
-/** Also works offline. `runSessions` then erases the user's data on the device. */
+/**
+ * Also works offline. Online, a guest, who could never sign in again, is deleted first, and stays
+ * signed in if that fails. `runSessions` then erases the user's data on the device.
+ */
 export const signOut =
   () =>
-  async (dispatch, _getState, { firebase }) => {
-    await dispatch(unregisterDevice());
-    await signOutOfAuth(firebase);
+  async (dispatch, getState, { firebase }) => {
+    if (selectIsGuest(getState()) && selectIsOnline(getState())) {
+      await dispatch(deleteGuest(() => signOutOfAuth(firebase)));
+    } else {
+      await dispatch(unregisterDevice());
+      await signOutOfAuth(firebase);
+    }
   };
 
 /** Signs out of a session that the server no longer accepts. Onboarding shows `reason`. */
@@ -47,12 +50,12 @@ export const deleteMyData =
 /** Signs out a user who has no profile yet. Such a guest is deleted if the server is reachable. */
 export const cancelProfileSetup =
   () =>
-  async (dispatch, getState, { firebase, callFunction }) => {
+  async (dispatch, getState, { firebase }) => {
+    const leaveSession = () => signOutOfAuth(firebase);
     if (selectIsGuest(getState())) {
-      dispatch(accountSwitchStarted());
-      await callFunction('deleteMyData', {}, { timeoutMs: EMPTY_GUEST_DELETION_TIMEOUT_MS }).catch(
-        () => {},
-      );
+      const options = { timeoutMs: EMPTY_GUEST_DELETION_TIMEOUT_MS };
+      await dispatch(deleteGuest(leaveSession, options)).catch(leaveSession);
+    } else {
+      await leaveSession();
     }
-    await signOutOfAuth(firebase);
   };

@@ -7,13 +7,8 @@ import {
   verifyCustomToken,
   verifyPassword,
 } from '../../firebase/auth';
-import { selectOwnProfile } from '../profiles/profilesSlice';
-import {
-  accountSwitchFailed,
-  accountSwitchStarted,
-  selectIsGuest,
-  selectUserId,
-} from './sessionSlice';
+import { deleteGuest } from './deleteGuest';
+import { selectIsGuest, selectUserId } from './sessionSlice';
 
 /**
  * Signs in to a verified account and resolves to null. If that would replace a guest, it changes
@@ -56,16 +51,8 @@ export const signInWithCode =
 /** Deletes the current guest and signs in to `account`, whose credentials are already verified. */
 export const replaceGuest =
   account =>
-  async (dispatch, getState, { firebase, callFunction }) => {
-    dispatch(accountSwitchStarted());
-    try {
-      await callFunction('deleteMyData', { username: selectOwnProfile(getState()).username });
-      await activateAccount(firebase, account);
-    } catch (error) {
-      dispatch(accountSwitchFailed());
-      throw error;
-    }
-  };
+  (dispatch, _getState, { firebase }) =>
+    dispatch(deleteGuest(() => activateAccount(firebase, account)));
 
 export const signUp =
   (email, password) =>

@@ -1,16 +1,16 @@
 import { ERROR_REASONS } from '../../../functions/shared/errorReasons.js';
 import { isSessionEndError } from '../../firebase/errors';
 import { getBackoffDelayMs } from '../../time/getBackoffDelayMs';
-import { selectIsActive } from '../connection/connectionThunks';
+import { selectIsActive } from '../connection/connectionSlice';
 import { selectOwnProfile } from '../profiles/profilesSlice';
 import { combineStopFunctions } from '../startTasks';
 import { watchState } from '../watchState';
-import { selectIsGuest, selectIsSwitchingAccount, selectSessionRefusalCount } from './sessionSlice';
+import { selectIsGuest, selectIsDeletingGuest, selectSessionRefusalCount } from './sessionSlice';
 import { endSession } from './sessionThunks';
 
-// An account switch deletes the guest on purpose, and replaces the session by itself.
+// `deleteGuest` deletes the account on purpose, and replaces the session by itself.
 const selectIsDeletedUnexpectedly = state =>
-  Boolean(selectOwnProfile(state)?.deletedAt) && !selectIsSwitchingAccount(state);
+  Boolean(selectOwnProfile(state)?.deletedAt) && !selectIsDeletingGuest(state);
 
 const selectNeedsGuestStatusSync = state =>
   selectIsActive(state) && Boolean(selectOwnProfile(state)?.isGuest) && !selectIsGuest(state);
@@ -34,7 +34,7 @@ export const watchAccount =
     };
 
     const handleSyncError = error => {
-      if (isStopped || selectIsSwitchingAccount(getState())) {
+      if (isStopped || selectIsDeletingGuest(getState())) {
         return;
       }
       if (isSessionEndError(error)) {

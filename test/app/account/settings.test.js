@@ -2,6 +2,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes/createFakeServices.js';
 import { signOutOfAuth } from '../../../src/firebase/auth';
+import { networkChanged } from '../../../src/redux/connection/connectionSlice';
 import { permissionsChecked } from '../../../src/redux/notifications/notificationsSlice';
 import { outboxItemsAdded } from '../../../src/redux/outbox/outboxSlice';
 import { preferencesChanged } from '../../../src/redux/preferences/preferencesSlice';
@@ -26,6 +27,16 @@ test('warns a guest that signing out loses their chats', async () => {
 
   expect(await screen.findByText('Sign out and lose your chats?')).toBeOnTheScreen();
   expect(signOutOfAuth).not.toHaveBeenCalled();
+});
+
+test('tells an offline guest that signing out does not free their username', async () => {
+  const context = createTestContext();
+  context.store.dispatch(networkChanged(false));
+  renderScreen(SettingsScreen, context);
+
+  await pressButton(/Sign out/);
+
+  expect(await screen.findByText(/your username stays taken/)).toBeOnTheScreen();
 });
 
 test('warns that signing out loses unsent messages', async () => {
