@@ -13,7 +13,7 @@ import UnlockedPill from './UnlockedPill';
 
 // A row that is fully visible always counts, and a partly visible one from this share of the list.
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 12 };
-const NEAR_LATEST_OFFSET = 120;
+const NEAR_START_OFFSET = 120;
 // Only for a list that is scrolled up. With an anchor, a new row suspends viewability until the
 // next scroll event, and Android sends none for content that fits the screen.
 const SCROLL_ANCHOR = { minIndexForVisible: 0 };
@@ -22,25 +22,24 @@ const PREFETCH_ROW_COUNT = 8;
 /** A message counts as shown while it is in the viewport and `isActive` is true. */
 const MessageList = ({
   conversationId,
-  rows,
+  rowWindow,
   status,
   listRef,
   highlightedId,
   isActive,
-  ...props
+  onScrollToLatest,
+  onScrollToIndexFailed,
 }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [visibleKeys, setVisibleKeys] = useState([]);
-  const [isNearLatest, setIsNearLatest] = useState(true);
+  const [isNearStart, setIsNearStart] = useState(true);
+  const { rows, startIndex, showNewerRows } = rowWindow;
+  const isVisible = ({ key }) => visibleKeys.includes(key);
+  const isNearLatest = isNearStart && startIndex === 0;
+  const isNearOldest = rows.slice(-PREFETCH_ROW_COUNT).some(isVisible);
+  const needsNewerRows = startIndex > 0 && rows.slice(0, PREFETCH_ROW_COUNT).some(isVisible);
   const oldestKey = rows.findLast(({ type }) => type === 'message')?.key;
-  const isNearOldest = rows.slice(-PREFETCH_ROW_COUNT).some(({ key }) => visibleKeys.includes(key));
-  const newestOutboxKey = rows[0].type === 'outbox' ? rows[0].key : null;
-
-  const scrollToLatest = useCallback(
-    () => listRef.current.scrollToOffset({ offset: 0 }),
-    [listRef],
-  );
 
   useEffect(() => {
     if (isNearOldest && status.isLive) {
@@ -49,10 +48,10 @@ const MessageList = ({
   }, [conversationId, dispatch, isNearOldest, oldestKey, status.isLive]);
 
   useEffect(() => {
-    if (newestOutboxKey) {
-      scrollToLatest();
+    if (isActive && needsNewerRows) {
+      showNewerRows();
     }
-  }, [newestOutboxKey, scrollToLatest]);
+  }, [isActive, needsNewerRows, showNewerRows]);
 
   const handleViewableItemsChanged = useCallback(
     ({ viewableItems }) => setVisibleKeys(viewableItems.map(({ key }) => key)),
@@ -77,7 +76,7 @@ const MessageList = ({
             message={row.message}
             isFirstInRun={row.isFirstInRun}
             isLastInRun={row.isLastInRun}
-            isShown={isActive && visibleKeys.includes(row.key)}
+            isShown={isActive && isVisible(row)}
             isHighlighted={row.key === highlightedId}
           />
         );
@@ -104,20 +103,20 @@ const MessageList = ({
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={handleViewableItemsChanged}
         onScroll={({ nativeEvent }) =>
-          setIsNearLatest(nativeEvent.contentOffset.y < NEAR_LATEST_OFFSET)
+          setIsNearStart(nativeEvent.contentOffset.y < NEAR_START_OFFSET)
         }
-        {...props}
+        onScrollToIndexFailed={onScrollToIndexFailed}
       />
       {isActive && (
         <UnlockedPill
           conversationId={conversationId}
           visibleMessages={rows
-            .filter(({ type, key }) => type === 'message' && visibleKeys.includes(key))
+            .filter(row => row.type === 'message' && isVisible(row))
             .map(({ message }) => message)}
         />
       )}
       {!isNearLatest && (
-        <ScrollToLatestButton conversationId={conversationId} onPress={scrollToLatest} />
+        <ScrollToLatestButton conversationId={conversationId} onPress={onScrollToLatest} />
       )}
     </>
   );

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector, useStore } from 'react-redux';
@@ -18,6 +18,7 @@ import { buildRows } from './buildRows';
 import { createRevealQueue } from './createRevealQueue';
 import MessageList from './MessageList';
 import MessageSkeleton from './MessageSkeleton';
+import useRowWindow from './useRowWindow';
 import useScrollToMessage from './useScrollToMessage';
 import useTimelineStatus from './useTimelineStatus';
 
@@ -37,16 +38,31 @@ const Timeline = ({ routeParams, isGroup, isReadOnly, openSheet }) => {
   const [entry, setEntry] = useState(null);
   const unread = entry?.unread ?? null;
 
-  const rows = useMemo(
+  const allRows = useMemo(
     () => buildRows({ messages, outboxItems, unread }),
     [messages, outboxItems, unread],
   );
+  const rowWindow = useRowWindow(allRows);
   const { highlightedId, isScrolling, scrollToMessage, handleScrollFailure } = useScrollToMessage({
     conversationId,
-    rows,
+    allRows,
+    rowWindow,
     listRef,
     canLoad: status.error === null,
   });
+
+  const { moveToLatest } = rowWindow;
+  const scrollToLatest = useCallback(() => {
+    moveToLatest();
+    listRef.current?.scrollToOffset({ offset: 0 });
+  }, [moveToLatest]);
+
+  const newestOutboxId = outboxItems.at(-1)?.id;
+  useEffect(() => {
+    if (newestOutboxId) {
+      scrollToLatest();
+    }
+  }, [newestOutboxId, scrollToLatest]);
 
   useEffect(() => {
     if (!status.isSettled || entry?.routeParams === routeParams) {
@@ -81,15 +97,17 @@ const Timeline = ({ routeParams, isGroup, isReadOnly, openSheet }) => {
     if (!status.isLoaded && !status.error) {
       return <MessageSkeleton />;
     }
-    if (rows.length > 0) {
+    if (allRows.length > 0) {
       return (
         <MessageList
+          key={rowWindow.listKey}
           conversationId={conversationId}
-          rows={rows}
+          rowWindow={rowWindow}
           status={status}
           listRef={listRef}
           highlightedId={highlightedId}
           isActive={isFocused && isForeground && entry !== null && !isScrolling}
+          onScrollToLatest={scrollToLatest}
           onScrollToIndexFailed={handleScrollFailure}
         />
       );

@@ -1,12 +1,12 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
 
-import { selectIsMessageUnavailable } from '../../../redux/messages/messageSelectors';
-import { olderMessagesRequested, selectHistory } from '../../../redux/messages/messagesSlice';
 import { useShowToast } from '../../components/ToastProvider';
-import useMessage from '../../hooks/useMessage';
+import useLoadUpToMessage from './useLoadUpToMessage';
+import { NEWER_ROW_STEP } from './useRowWindow';
 
+// Up to this many rows past those laid out, scrolling to a row is as fast as starting a new list.
+const MAX_APPROACH_ROW_COUNT = 2 * NEWER_ROW_STEP;
 const MEASURE_DELAY_MS = 100;
 const SCROLL_DURATION_MS = 300;
 const HIGHLIGHT_DURATION_MS = 1600;
@@ -26,69 +26,58 @@ const useHighlight = () => {
  * Scrolls the list to a message, after loading the pages up to it. `scrollToMessage` takes the
  * options `isAnimated` and `isHighlighted`, which are both true by default.
  */
-const useScrollToMessage = ({ conversationId, rows, listRef, canLoad }) => {
+const useScrollToMessage = ({ conversationId, allRows, rowWindow, listRef, canLoad }) => {
+  const { startIndex, moveToRow } = rowWindow;
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const showToast = useShowToast();
   const [target, setTarget] = useState(null);
   const [highlightedId, setHighlightedId] = useHighlight();
   const failureRef = useRef(null);
-  const messageId = target?.messageId;
-  const createdAt = useMessage(conversationId, messageId)?.createdAt;
-  const isLoading = useSelector(state => selectHistory(state, conversationId).pageRequest !== null);
-  const isUnavailable = useSelector(state =>
-    selectIsMessageUnavailable(state, conversationId, messageId),
-  );
-  const index = target ? rows.findIndex(({ key }) => key === messageId) : -1;
+  const rowIndex = allRows.findIndex(({ key }) => key === target?.messageId);
+  const missingId = rowIndex < 0 ? target?.messageId : undefined;
+  const isUnavailable = useLoadUpToMessage(conversationId, missingId);
 
   useEffect(() => {
-    if (!target || index >= 0) {
-      return;
-    }
-    if (isUnavailable || !canLoad) {
+    if (missingId && (isUnavailable || !canLoad)) {
       setTarget(null);
       if (target.isHighlighted) {
         showToast(t(isUnavailable ? 'conversation.notFound' : 'conversation.connectForEarlier'));
       }
-    } else if (createdAt && !isLoading) {
-      dispatch(olderMessagesRequested({ conversationId, startAt: createdAt }));
     }
-  }, [
-    canLoad,
-    conversationId,
-    createdAt,
-    dispatch,
-    index,
-    isLoading,
-    isUnavailable,
-    showToast,
-    t,
-    target,
-  ]);
+  }, [canLoad, isUnavailable, missingId, showToast, t, target]);
 
   useEffect(() => {
-    if (index < 0) {
+    if (rowIndex < 0) {
       return undefined;
     }
+    const index = rowIndex - startIndex;
     let timer = null;
+
+    const restartListAtTarget = () => {
+      moveToRow(target.messageId);
+      setTarget({ ...target, isAnimated: false });
+    };
 
     // A row that has not been laid out has no offset, so this approaches it until it has one.
     const scrollToTarget = () => {
       failureRef.current = null;
       listRef.current.scrollToIndex({ index, viewPosition: 0.6, animated: target.isAnimated });
-      if (failureRef.current) {
-        const offset = failureRef.current.averageItemLength * index;
+      const failure = failureRef.current;
+      if (!failure) {
+        setHighlightedId(target.isHighlighted ? target.messageId : null);
+        timer = setTimeout(() => setTarget(null), SCROLL_DURATION_MS);
+      } else if (index - failure.highestMeasuredFrameIndex > MAX_APPROACH_ROW_COUNT) {
+        restartListAtTarget();
+      } else {
+        const offset = failure.averageItemLength * index;
         listRef.current.scrollToOffset({ offset, animated: false });
         timer = setTimeout(scrollToTarget, MEASURE_DELAY_MS);
-        return;
       }
-      setHighlightedId(target.isHighlighted ? target.messageId : null);
-      timer = setTimeout(() => setTarget(null), SCROLL_DURATION_MS);
     };
 
-    timer = setTimeout(scrollToTarget, MEASURE_DELAY_MS);
+    timer = setTimeout(index < 0 ? restartListAtTarget : scrollToTarget, MEASURE_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [index, listRef, setHighlightedId, target]);
+  }, [listRef, moveToRow, rowIndex, setHighlightedId, startIndex, target]);
 
   return {
     highlightedId,

@@ -18,15 +18,18 @@ const queryReactions = (reactions, { startAt, endBefore = Infinity }) =>
 
 /**
  * Replaces the listeners and writes of one conversation with lists in memory. `update` replaces
- * lists and notifies the listeners. Writes are mocks that change nothing, and that stay pending
- * unless `isOnline`.
+ * lists and notifies the listeners. Writes are mocks that change nothing. Without `isOnline`, writes
+ * stay pending, and listeners get no answer until `reconnect`.
  */
-export const installFakeFirestore = (initialData, { isOnline = true } = {}) => {
+export const installFakeFirestore = (initialData, options) => {
   const data = { messages: [], reactions: [], receipts: [], typingIndicators: [], ...initialData };
   const listeners = new Set();
+  let isOnline = options?.isOnline ?? true;
+
+  const notifyListeners = () => [...listeners].forEach(listener => listener());
 
   const listen = (runQuery, { onData }) => {
-    const listener = () => listeners.has(listener) && onData(runQuery());
+    const listener = () => isOnline && listeners.has(listener) && onData(runQuery());
     listeners.add(listener);
     Promise.resolve().then(listener);
     return () => listeners.delete(listener);
@@ -61,7 +64,11 @@ export const installFakeFirestore = (initialData, { isOnline = true } = {}) => {
     getListenerCount: () => listeners.size,
     update: changes => {
       Object.assign(data, changes);
-      [...listeners].forEach(listener => listener());
+      notifyListeners();
+    },
+    reconnect: () => {
+      isOnline = true;
+      notifyListeners();
     },
   };
 };

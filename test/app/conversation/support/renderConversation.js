@@ -32,7 +32,7 @@ export const showMessages = (...messages) =>
   });
 
 /**
- * Opens a conversation as Mira, under fake timers. `messages`, `reactions`, `receipts` and
+ * Opens a conversation as Mira. `messages`, `reactions`, `receipts` and
  * `typingIndicators` are on the fake server; other options go to `createTestContext`.
  */
 export const renderConversation = async ({
@@ -42,9 +42,13 @@ export const renderConversation = async ({
   reactions = [],
   receipts = [],
   typingIndicators = [],
+  isServerReachable = true,
   ...options
 } = {}) => {
-  const firestore = installFakeFirestore({ messages, reactions, receipts, typingIndicators });
+  const firestore = installFakeFirestore(
+    { messages, reactions, receipts, typingIndicators },
+    { isOnline: isServerReachable },
+  );
   const context = createTestContext({ conversations: [conversation], ...options });
 
   renderInApp(
