@@ -14,7 +14,7 @@ const subscribeWithRetry = (reference, createSnapshotHandler, onError) => {
   let retryTimer = null;
   let unsubscribe = null;
 
-  const listen = () => {
+  const startListener = () => {
     const handleSnapshot = createSnapshotHandler();
     let hasServerAnswered = false;
     unsubscribe = onSnapshot(
@@ -30,13 +30,13 @@ const subscribeWithRetry = (reference, createSnapshotHandler, onError) => {
         }
       },
       error => {
-        retryTimer = setTimeout(listen, getBackoffDelayMs(retryCount++));
+        retryTimer = setTimeout(startListener, getBackoffDelayMs(retryCount++));
         onError?.(toAppError(error));
       },
     );
   };
 
-  listen();
+  startListener();
   return () => {
     clearTimeout(retryTimer);
     unsubscribe();

@@ -1,6 +1,6 @@
 import { getBackoffDelayMs } from '../../time/getBackoffDelayMs';
 
-/** Runs `attempt(signal)` again and again, with jittered backoff, from `start` until `stop`. */
+/** Runs `attempt(signal)` repeatedly, with jittered backoff, from `start` until `stop`. */
 export const createRetryLoop = attempt => {
   const controller = new AbortController();
   let retryCount = 0;

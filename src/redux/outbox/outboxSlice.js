@@ -7,7 +7,9 @@ import { createEntityAdapter, createSelector, createSlice } from '@reduxjs/toolk
  * - `reason` is why the last attempt failed.
  * - `requestedAt` is when `sendMessage` was last called, after which the message may exist.
  */
-const itemsAdapter = createEntityAdapter({ sortComparer: (a, b) => a.queuedAt - b.queuedAt });
+const itemsAdapter = createEntityAdapter({
+  sortComparer: (first, second) => first.queuedAt - second.queuedAt,
+});
 
 export const outboxSlice = createSlice({
   name: 'outbox',

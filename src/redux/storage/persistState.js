@@ -10,7 +10,7 @@ const SAVE_DELAY_MS = 500;
 export const persistState = (selectValue, save) => (dispatch, getState) => {
   let timer = null;
 
-  const flush = () => {
+  const flushChange = () => {
     if (timer !== null) {
       clearTimeout(timer);
       timer = null;
@@ -20,13 +20,13 @@ export const persistState = (selectValue, save) => (dispatch, getState) => {
 
   const stopWatchingValue = dispatch(
     watchState(selectValue, () => {
-      timer ??= setTimeout(flush, SAVE_DELAY_MS);
+      timer ??= setTimeout(flushChange, SAVE_DELAY_MS);
       if (!selectIsForeground(getState())) {
-        flush();
+        flushChange();
       }
     }),
   );
-  const stopWatchingForeground = dispatch(watchState(selectIsForeground, flush));
+  const stopWatchingForeground = dispatch(watchState(selectIsForeground, flushChange));
 
   return () => {
     clearTimeout(timer);

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes/createFakeServices.js';
 import { createAppContext } from '../../../src/createAppContext';
+import * as settingsApi from '../../../src/firebase/conversationSettings';
 import { conversationsSlice } from '../../../src/redux/conversations/conversationsSlice';
 import { draftChanged } from '../../../src/redux/drafts/draftsSlice';
 import { outboxItemsAdded } from '../../../src/redux/outbox/outboxSlice';
@@ -14,13 +15,12 @@ import {
   createDirectConversation,
   createMessage,
   createReceipt,
+  MIRA,
 } from '../support/exampleData';
+import { pressButton } from '../support/interactions';
 import { renderScreen } from '../support/renderInApp';
 
 jest.mock('../../../src/firebase/profiles', () => ({ subscribeToProfile: () => () => {} }));
-
-beforeEach(() => jest.useFakeTimers({ now: HOUR_MS }));
-afterEach(() => jest.useRealTimers());
 
 const renderWithMessage = (message, collections) =>
   renderScreen(
@@ -85,6 +85,30 @@ test('previews a draft', () => {
   );
 
   expect(screen.getByText('Draft: See you')).toBeOnTheScreen();
+});
+
+test('the menu of a row mutes its chat', async () => {
+  const saveIsMuted = jest.spyOn(settingsApi, 'saveIsMuted').mockResolvedValue();
+  const conversation = createDirectConversation();
+  const { firebase } = renderScreen(
+    ChatsScreen,
+    createTestContext({ conversations: [conversation] }),
+  ).services;
+
+  fireEvent(screen.getByText('Ana'), 'longPress');
+  await pressButton('Mute');
+
+  expect(saveIsMuted).toHaveBeenCalledWith(firebase, MIRA.id, conversation.id, true);
+});
+
+test('marks the row of a muted chat', () => {
+  const message = createMessage();
+
+  renderWithMessage(message, {
+    conversationSettings: [{ id: message.conversationId, isMuted: true }],
+  });
+
+  expect(screen.getByLabelText('Muted')).toBeOnTheScreen();
 });
 
 test('a press on a row requests its messages before the conversation renders', () => {

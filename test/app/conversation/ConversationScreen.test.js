@@ -23,8 +23,6 @@ const createGroupMessage = (text, overrides) =>
 const renderGroup = options =>
   renderConversation({ conversation: createGroupConversation(), ...options });
 
-beforeEach(() => jest.useFakeTimers());
-
 test('an empty chat says what to do', async () => {
   await renderConversation();
 

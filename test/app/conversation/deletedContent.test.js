@@ -41,8 +41,6 @@ const startWithCachedMessage = async options => {
   return app;
 };
 
-beforeEach(() => jest.useFakeTimers());
-
 describe('the last message of a closed chat', () => {
   test('is erased from the device when it is deleted', async () => {
     const app = await startWithCachedMessage();

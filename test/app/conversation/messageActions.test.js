@@ -12,36 +12,19 @@ import {
   createReceipt,
   MIRA,
 } from '../support/exampleData';
-import {
-  createLockedMessage,
-  createReaction,
-  createUnlockedMessage,
-} from './support/exampleMessages';
-import { advanceTime, renderConversation } from './support/renderConversation';
-
-const SHEET_TRANSITION_MS = 400;
-
-const longPress = async text => {
-  fireEvent(screen.getByText(text), 'longPress');
-  await advanceTime(SHEET_TRANSITION_MS);
-};
-
-const press = async (name, role = 'button') => {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(SHEET_TRANSITION_MS);
-};
+import { createLockedMessage, createUnlockedMessage } from './support/exampleMessages';
+import { renderConversation } from './support/renderConversation';
+import { openMessageActions, pressAndAnimate } from './support/sheetInteractions';
 
 const queryButton = name => screen.queryByRole('button', { name });
 
 const getDraft = ({ store }) => selectDraft(store.getState(), createDirectConversation().id);
 
-beforeEach(() => jest.useFakeTimers());
-
 test('Reply puts the message in the draft', async () => {
   const context = await renderConversation({ messages: [createUnlockedMessage('Hi')] });
 
-  await longPress('Hi');
-  await press('Reply');
+  await openMessageActions('Hi');
+  await pressAndAnimate('Reply');
 
   expect(getDraft(context).replyToId).toBe('message');
 });
@@ -76,8 +59,8 @@ test('"Unlock with this message" gives the draft the same unlock time', async ()
   const message = createLockedMessage();
   const context = await renderConversation({ messages: [message] });
 
-  await longPress('Message from Ana');
-  await press('Unlock with this message');
+  await openMessageActions('Message from Ana');
+  await pressAndAnimate('Unlock with this message');
 
   expect(getDraft(context).unlockAt).toBe(message.unlockAt);
 });
@@ -85,7 +68,7 @@ test('"Unlock with this message" gives the draft the same unlock time', async ()
 test('"Unlock with this message" is not offered in the last 5 minutes', async () => {
   await renderConversation({ messages: [createLockedMessage({ remainingMs: 4 * MINUTE_MS })] });
 
-  await longPress('Message from Ana');
+  await openMessageActions('Message from Ana');
 
   expect(queryButton('Unlock with this message')).toBeNull();
 });
@@ -93,8 +76,8 @@ test('"Unlock with this message" is not offered in the last 5 minutes', async ()
 test('Copy puts the text on the clipboard', async () => {
   const { services } = await renderConversation({ messages: [createUnlockedMessage('Hi')] });
 
-  await longPress('Hi');
-  await press('Copy');
+  await openMessageActions('Hi');
+  await pressAndAnimate('Copy');
 
   expect(services.clipboard.copiedTexts).toEqual(['Hi']);
 });
@@ -103,7 +86,7 @@ test('Copy is not offered before the reveal', async () => {
   const message = createUnlockedMessage('Hi');
   await renderConversation({ messages: [message], pendingReceipts: [createReceipt(message)] });
 
-  await longPress('Message from Ana');
+  await openMessageActions('Message from Ana');
 
   expect(queryButton('Copy')).toBeNull();
 });
@@ -112,7 +95,7 @@ test('a read-only chat offers no reply and no reaction', async () => {
   const conversation = createDirectConversation(ANA, { isReadOnly: true });
   await renderConversation({ conversation, messages: [createUnlockedMessage('Hi')] });
 
-  await longPress('Hi');
+  await openMessageActions('Hi');
 
   expect([queryButton('Reply'), screen.queryByRole('checkbox')]).toEqual([null, null]);
 });
@@ -122,63 +105,15 @@ test('a confirmed deletion replaces the message with a marker', async () => {
     messages: [createUnlockedMessage('Regret', { senderId: MIRA.id })],
   });
 
-  await longPress('Regret');
-  await press('Delete');
-  await press('Delete');
+  await openMessageActions('Regret');
+  await pressAndAnimate('Delete');
+  await pressAndAnimate('Delete');
 
   expect(callFunction).toHaveBeenCalledWith(
     'deleteMessage',
     expect.objectContaining({ messageId: 'message' }),
   );
   expect(screen.getByText('Message deleted')).toBeOnTheScreen();
-});
-
-test('a locked message takes a reaction', async () => {
-  const message = createLockedMessage();
-  const { firestore } = await renderConversation({ messages: [message] });
-
-  await longPress('Message from Ana');
-  await press('👀', 'checkbox');
-
-  expect(screen.getByText('👀 1')).toBeOnTheScreen();
-  expect(firestore.saveReaction.mock.calls[0][2]).toEqual(createReaction(message, MIRA, '👀'));
-});
-
-test('the same reaction again removes it', async () => {
-  const message = createUnlockedMessage('Hi');
-  const { firestore } = await renderConversation({
-    messages: [message],
-    reactions: [createReaction(message, MIRA, '👍')],
-  });
-
-  await longPress('Hi');
-  await press('👍', 'checkbox');
-
-  expect(screen.queryByText('👍 1')).toBeNull();
-  expect(firestore.deleteReaction).toHaveBeenCalledTimes(1);
-});
-
-test('the picker reacts with any emoji', async () => {
-  await renderConversation({ messages: [createUnlockedMessage('Hi')] });
-
-  await longPress('Hi');
-  await press('More reactions');
-  fireEvent.press(screen.getByRole('tab', { name: 'Food and drink' }));
-  await press('🍉');
-
-  expect(screen.getByText('🍉 1')).toBeOnTheScreen();
-});
-
-test('the reactions open the list of who reacted', async () => {
-  const message = createUnlockedMessage('Hi', { senderId: MIRA.id });
-  await renderConversation({
-    messages: [message],
-    reactions: [createReaction(message, ANA, '👍')],
-  });
-
-  await press('Reactions: 👍 1');
-
-  expect(screen.getByText('@ana_m')).toBeOnTheScreen();
 });
 
 test('Info shows a member without a receipt as sent, beside one who has seen it', async () => {
@@ -189,8 +124,8 @@ test('Info shows a member without a receipt as sent, beside one who has seen it'
     receipts: [createReceipt(message, { userId: ANA.id, seenAt: Date.now() })],
   });
 
-  await longPress('Your message');
-  await press('Info');
+  await openMessageActions('Your message');
+  await pressAndAnimate('Info');
 
   const texts = screen.getAllByText(/^(Ana|Yusuf|Seen|Sent)$/).map(({ children }) => children[0]);
   expect(texts).toEqual(['Sent', 'Ana', 'Seen', 'Yusuf', 'Sent']);

@@ -39,20 +39,19 @@ const startApp = async (conversationIds = ['first', 'second']) => {
     store,
     stop,
     dispatchAndSave,
-    receive: (conversationId, messages) =>
+    receiveMessages: (conversationId, messages) =>
       dispatchAndSave(messagesReceived({ conversationId, messages })),
     getMessages: conversationId => selectTimeline(store.getState(), conversationId),
   };
 };
 
 beforeEach(() => {
-  jest.useFakeTimers();
   services = createFakeServices();
 });
 
 test('restores the latest page after a restart', async () => {
   const messages = createNotes(100);
-  await (await startApp()).receive('first', messages);
+  await (await startApp()).receiveMessages('first', messages);
 
   const { getMessages } = await startApp();
 
@@ -63,7 +62,7 @@ test('restores reactions after a restart', async () => {
   const message = createUnlockedMessage('Hi', { conversationId: 'first' });
   const reaction = createReaction(message, ANA, '👍');
   const app = await startApp();
-  await app.receive('first', [message]);
+  await app.receiveMessages('first', [message]);
   await app.dispatchAndSave(
     reactionsReceived({ conversationId: 'first', range: { startAt: 0 }, reactions: [reaction] }),
   );
@@ -75,13 +74,10 @@ test('restores reactions after a restart', async () => {
 
 test('keeps a key under 1 MB with the longest messages', async () => {
   const text = '\u0001'.repeat(MAX_MESSAGE_TEXT_LENGTH);
+  const messages = createNotes(100).map(note => withText(note, text));
+  const app = await startApp();
 
-  await (
-    await startApp()
-  ).receive(
-    'first',
-    createNotes(100).map(note => withText(note, text)),
-  );
+  await app.receiveMessages('first', messages);
 
   expect(Buffer.byteLength(services.storage.entries.get(getKey('first')))).toBeLessThan(1e6);
 });
@@ -89,7 +85,7 @@ test('keeps a key under 1 MB with the longest messages', async () => {
 test.each(['{"messages":[', '42', '{"messages":{}}'])(
   'discards only the key that holds %s',
   async text => {
-    await (await startApp()).receive('second', createNotes(2));
+    await (await startApp()).receiveMessages('second', createNotes(2));
     services.storage.entries.set(getKey('first'), text);
 
     const { getMessages } = await startApp();
@@ -101,16 +97,16 @@ test.each(['{"messages":[', '42', '{"messages":{}}'])(
 test('erases the text of a deleted message', async () => {
   const message = createUnlockedMessage('Regret');
   const app = await startApp();
-  await app.receive('first', [message]);
+  await app.receiveMessages('first', [message]);
 
-  await app.receive('first', [{ ...message, state: 'deleted', content: null }]);
+  await app.receiveMessages('first', [{ ...message, state: 'deleted', content: null }]);
 
   expect(services.storage.entries.get(getKey('first'))).not.toContain('Regret');
 });
 
 test('erases a conversation when the user leaves it', async () => {
   const app = await startApp();
-  await app.receive('first', createNotes(1));
+  await app.receiveMessages('first', createNotes(1));
 
   await app.dispatchAndSave(conversationsSlice.actions.documentsReceived([]));
 
@@ -125,7 +121,7 @@ test('evicts the least recent conversation past the limit', async () => {
   const app = await startApp(ids);
 
   for (const id of ids) {
-    await app.receive(id, createNotes(1));
+    await app.receiveMessages(id, createNotes(1));
   }
 
   expect(ids.filter(id => !services.storage.entries.has(getKey(id)))).toEqual(['group0']);
@@ -135,7 +131,7 @@ test('writes nothing after it is stopped', async () => {
   const app = await startApp();
 
   app.stop();
-  await app.receive('first', createNotes(1));
+  await app.receiveMessages('first', createNotes(1));
 
   expect(services.storage.entries.size).toBe(0);
 });

@@ -27,7 +27,6 @@ const startApp = async ({ isOnline }) => {
 };
 
 beforeEach(() => {
-  jest.useFakeTimers();
   services = createFakeServices();
 });
 

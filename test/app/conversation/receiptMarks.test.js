@@ -26,7 +26,6 @@ const revealAndQuit = async options => {
 };
 
 beforeEach(() => {
-  jest.useFakeTimers();
   services = createFakeServices();
 });
 

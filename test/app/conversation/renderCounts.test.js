@@ -28,8 +28,6 @@ const renderChat = async () => {
   return { ...context, messages };
 };
 
-beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 10, 12) }));
-
 test('a tick renders the countdown, and no bubble, row or list', async () => {
   await renderChat();
 

@@ -5,7 +5,11 @@ import {
   olderMessagesRequested,
   selectHistory,
 } from '../../../src/redux/messages/messagesSlice';
-import { PAGE_SIZE, preloadTimeline, watchTimeline } from '../../../src/redux/messages/watchTimeline';
+import {
+  PAGE_SIZE,
+  preloadTimeline,
+  watchTimeline,
+} from '../../../src/redux/messages/watchTimeline';
 import { selectReactions } from '../../../src/redux/reactions/reactionSelectors';
 import { authUserChanged } from '../../../src/redux/session/sessionSlice';
 import { createTestContext } from '../support/createTestContext';
@@ -31,14 +35,12 @@ const openTimeline = async (data, conversation = createDirectConversation()) => 
     store,
     stop,
     getMessages: () => selectTimeline(store.getState(), conversationId),
-    loadOlder: async startAt => {
+    loadOlderMessages: async startAt => {
       store.dispatch(olderMessagesRequested({ conversationId, startAt }));
       await jest.runAllTimersAsync();
     },
   };
 };
-
-beforeEach(() => jest.useFakeTimers());
 
 test('opens with the latest page only', async () => {
   const messages = createNotes(100);
@@ -49,27 +51,27 @@ test('opens with the latest page only', async () => {
 });
 
 test('reports the start of the history after its last page', async () => {
-  const { store, loadOlder } = await openTimeline({ messages: createNotes(PAGE_SIZE + 5) });
+  const { store, loadOlderMessages } = await openTimeline({ messages: createNotes(PAGE_SIZE + 5) });
 
-  await loadOlder();
+  await loadOlderMessages();
 
   expect(selectHistory(store.getState(), conversationId).hasOlderMessages).toBe(false);
 });
 
 test('skips no message where a page ends inside one millisecond', async () => {
   const messages = createNotes(PAGE_SIZE + 5).map(message => ({ ...message, createdAt: 1000 }));
-  const { getMessages, loadOlder } = await openTimeline({ messages });
+  const { getMessages, loadOlderMessages } = await openTimeline({ messages });
 
-  await loadOlder();
+  await loadOlderMessages();
 
   expect(getMessages()).toHaveLength(messages.length);
 });
 
 test('loads everything from a requested time in one step', async () => {
   const messages = createNotes(200);
-  const { getMessages, loadOlder } = await openTimeline({ messages });
+  const { getMessages, loadOlderMessages } = await openTimeline({ messages });
 
-  await loadOlder(messages[10].createdAt);
+  await loadOlderMessages(messages[10].createdAt);
 
   expect(getMessages()).toEqual(messages.slice(10));
 });
@@ -89,10 +91,10 @@ test('leaves out the messages from before the user joined', async () => {
 test('unlocks a message on an older page', async () => {
   const locked = createLockedMessage({ createdAt: 1000 });
   const notes = createNotes(PAGE_SIZE);
-  const { firestore, getMessages, loadOlder } = await openTimeline({
+  const { firestore, getMessages, loadOlderMessages } = await openTimeline({
     messages: [locked, ...notes],
   });
-  await loadOlder();
+  await loadOlderMessages();
 
   firestore.update({ messages: [withText(locked, 'Surprise'), ...notes] });
 
@@ -114,8 +116,11 @@ test('keeps the oldest message of a page live after new ones arrive', async () =
 test('keeps the reactions of an older page when those of the latest change', async () => {
   const messages = createNotes(PAGE_SIZE + 1);
   const reaction = createReaction(messages[0], ANA, '👍');
-  const { firestore, store, loadOlder } = await openTimeline({ messages, reactions: [reaction] });
-  await loadOlder();
+  const { firestore, store, loadOlderMessages } = await openTimeline({
+    messages,
+    reactions: [reaction],
+  });
+  await loadOlderMessages();
 
   firestore.update({ reactions: [reaction, createReaction(messages.at(-1), ANA, '😂')] });
 
@@ -142,8 +147,8 @@ test('adds an accepted send as a locked message', async () => {
 });
 
 test('stops the listeners of every page', async () => {
-  const { firestore, loadOlder, stop } = await openTimeline({ messages: createNotes(100) });
-  await loadOlder();
+  const { firestore, loadOlderMessages, stop } = await openTimeline({ messages: createNotes(100) });
+  await loadOlderMessages();
 
   stop();
 

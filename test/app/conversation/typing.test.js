@@ -13,8 +13,6 @@ const renderTyping = users =>
     typingIndicators: users.map(({ id }) => ({ id, updatedAt: Date.now() })),
   });
 
-beforeEach(() => jest.useFakeTimers());
-
 test('the row names the other members who are typing', async () => {
   await renderTyping([ANA, MIRA, YUSUF]);
 

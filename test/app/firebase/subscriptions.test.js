@@ -16,11 +16,7 @@ const emitSnapshot = ({ ids, changedIds = ids, fromCache = false }) =>
 
 const emitError = code => onSnapshot.mock.lastCall[3]({ code, message: code });
 
-beforeEach(() => {
-  jest.useFakeTimers();
-  onSnapshot.mockReset().mockReturnValue(jest.fn());
-});
-afterEach(() => jest.useRealTimers());
+beforeEach(() => onSnapshot.mockReset().mockReturnValue(jest.fn()));
 
 test('reports the empty snapshot of an offline start as an error, not as data', () => {
   const handlers = { onData: jest.fn(), onError: jest.fn() };

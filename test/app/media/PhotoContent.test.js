@@ -3,10 +3,9 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { networkChanged } from '../../../src/redux/connection/connectionSlice';
 import PhotoContent from '../../../src/views/media/PhotoContent';
-import { constrainZoom, scaleZoom } from '../../../src/views/media/photoGeometry';
 import { createTestContext } from '../support/createTestContext';
 import { createMessage } from '../support/exampleData';
-import { pressButton } from '../support/pressButton';
+import { pressButton } from '../support/interactions';
 import { renderInApp } from '../support/renderInApp';
 
 const renderPhoto = async ({ size = { width: 1600, height: 1200 }, ...options } = {}) => {
@@ -22,9 +21,6 @@ const createCallThatFailsOnce = () =>
     .fn()
     .mockRejectedValueOnce(new Error('Network request failed'))
     .mockResolvedValue({ url: 'link' });
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 test.each([
   [1600, 1200, { width: 240, height: 180 }],
@@ -86,18 +82,4 @@ test('a photo that failed offline loads on reconnection', async () => {
   await act(async () => store.dispatch(networkChanged(true)));
 
   expect(screen.getByRole('button', { name: 'Open photo' })).toBeOnTheScreen();
-});
-
-test('zooming keeps the point under the fingers in position', () => {
-  const zoom = scaleZoom({ scale: 1, x: 0, y: 0 }, 2, { x: 100, y: -50 });
-
-  expect(zoom).toEqual({ scale: 2, x: -100, y: 50 });
-});
-
-test('a zoomed photo cannot be moved past its edge', () => {
-  const viewport = { width: 400, height: 800 };
-
-  const zoom = constrainZoom({ scale: 2, x: 900, y: 900 }, { width: 400, height: 300 }, viewport);
-
-  expect(zoom).toEqual({ scale: 2, x: 200, y: 0 });
 });

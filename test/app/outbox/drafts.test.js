@@ -11,11 +11,8 @@ const getLockDurations = () =>
   sender.server.messages.map(({ createdAt, unlockAt }) => unlockAt - createdAt);
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   sender = await createSender();
 });
-
-afterEach(() => jest.useRealTimers());
 
 test('the text, reply and attachment of a draft survive a restart', async () => {
   await sender.dispatch(attachPhoto(conversationId, 'library'));

@@ -3,6 +3,9 @@ import fc from 'fast-check';
 import { HOUR_MS, MINUTE_MS } from '../../../src/time/durations';
 import { createSender } from './support/createSender';
 
+// The real delays are random, which would make a run depend on more than the seed.
+jest.mock('../../../src/time/getBackoffDelayMs', () => ({ getBackoffDelayMs: () => 5000 }));
+
 const SEED = 20270327;
 const CONVERSATION_IDS = ['ana_mira', 'group'];
 
@@ -34,9 +37,6 @@ const STEP_RUNNERS = {
   wait: (_sender, { durationMs }) => jest.advanceTimersByTimeAsync(durationMs),
   restart: sender => sender.restart(),
 };
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 test('every send arrives exactly once and in order, whatever is dropped or restarted', async () => {
   const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 40, size: 'max' });

@@ -1,5 +1,3 @@
-import { waitFor } from '@testing-library/react-native';
-
 import { createFakeServices } from '../../../dev/fakes/createFakeServices.js';
 import { createFakeNetwork } from '../../../dev/fakes/systemFakes.js';
 import { createAppContext } from '../../../src/createAppContext';
@@ -28,7 +26,7 @@ let stopApp;
 
 const getState = () => context.store.getState();
 
-beforeAll(async () => {
+beforeEach(async () => {
   const services = createFakeServices({ firebase: {}, network: createFakeNetwork(false) });
   for (const [key, value] of Object.entries(storedData.storage)) {
     await services.storage.setItem(key, JSON.stringify(value));
@@ -38,10 +36,10 @@ beforeAll(async () => {
   }
   context = createAppContext(services, { callFunction: () => new Promise(() => {}) });
   stopApp = context.store.dispatch(startApp());
-  await waitFor(() => expect(selectDraft(getState(), CONVERSATION_ID)).toBeDefined());
+  await jest.advanceTimersByTimeAsync(0);
 });
 
-afterAll(() => stopApp());
+afterEach(() => stopApp());
 
 describe('a device that stored format 1', () => {
   test('starts signed in, with its preferences', () => {

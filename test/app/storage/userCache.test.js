@@ -4,10 +4,7 @@ import { loadUserCache, persistUserCache } from '../../../src/redux/sync/userCac
 import { createTestContext } from '../support/createTestContext';
 import { ANA, createFriendship, createGroupConversation, MIRA } from '../support/exampleData';
 
-afterEach(() => jest.useRealTimers());
-
 test('caches only the 200 most recent conversations', async () => {
-  jest.useFakeTimers();
   const { store, services } = createTestContext();
   const conversations = Array.from({ length: 250 }, (_, index) =>
     createGroupConversation({ id: `group${index}`, lastMessageAt: index }),

@@ -82,7 +82,7 @@ const MessageRow = ({ message, isFirstInRun, isLastInRun, isShown, isHighlighted
   const isDeleted = message.state === 'deleted';
   const isCollapsed = isGroup && isBlocked && !isExpanded;
   const hasSender = isGroup && !isOwn;
-  const reply = useCallback(() => replyTo(message), [message, replyTo]);
+  const handleReply = useCallback(() => replyTo(message), [message, replyTo]);
   useReceipts(message, { isOwn, isShown: isShown && !isDeleted });
 
   const openActions = () => {
@@ -129,7 +129,7 @@ const MessageRow = ({ message, isFirstInRun, isLastInRun, isShown, isHighlighted
       <SwipeToReply
         messageId={message.id}
         isEnabled={!isReadOnly && !isDeleted && !isCollapsed}
-        onReply={reply}>
+        onReply={handleReply}>
         <View style={[styles.row, isOwn && styles.ownRow]}>
           {hasSender && (
             <View style={styles.avatar}>

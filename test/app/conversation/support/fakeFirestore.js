@@ -28,38 +28,38 @@ export const installFakeFirestore = (initialData, options) => {
 
   const notifyListeners = () => [...listeners].forEach(listener => listener());
 
-  const listen = (runQuery, { onData }) => {
+  const addListener = (runQuery, { onData }) => {
     const listener = () => isOnline && listeners.has(listener) && onData(runQuery());
     listeners.add(listener);
     Promise.resolve().then(listener);
     return () => listeners.delete(listener);
   };
   const answerWrite = () => (isOnline ? Promise.resolve() : new Promise(() => {}));
-  const mock = (api, name, implementation = answerWrite) =>
+  const mockFunction = (api, name, implementation = answerWrite) =>
     jest.spyOn(api, name).mockReset().mockImplementation(implementation);
 
-  mock(messagesApi, 'subscribeToMessages', (_firebase, _id, range, handlers) =>
-    listen(() => queryMessages(data.messages, range), handlers),
+  mockFunction(messagesApi, 'subscribeToMessages', (_firebase, _id, range, handlers) =>
+    addListener(() => queryMessages(data.messages, range), handlers),
   );
-  mock(messagesApi, 'subscribeToMessage', (_firebase, _id, messageId, handlers) =>
-    listen(() => data.messages.find(({ id }) => id === messageId) ?? null, handlers),
+  mockFunction(messagesApi, 'subscribeToMessage', (_firebase, _id, messageId, handlers) =>
+    addListener(() => data.messages.find(({ id }) => id === messageId) ?? null, handlers),
   );
-  mock(reactionsApi, 'subscribeToReactions', (_firebase, _id, range, handlers) =>
-    listen(() => queryReactions(data.reactions, range), handlers),
+  mockFunction(reactionsApi, 'subscribeToReactions', (_firebase, _id, range, handlers) =>
+    addListener(() => queryReactions(data.reactions, range), handlers),
   );
-  mock(receiptsApi, 'subscribeToMessageReceipts', (_firebase, message, handlers) =>
-    listen(() => data.receipts.filter(({ messageId }) => messageId === message.id), handlers),
+  mockFunction(receiptsApi, 'subscribeToMessageReceipts', (_firebase, message, handlers) =>
+    addListener(() => data.receipts.filter(({ messageId }) => messageId === message.id), handlers),
   );
-  mock(typingApi, 'subscribeToTypingIndicators', (_firebase, _id, handlers) =>
-    listen(() => data.typingIndicators, handlers),
+  mockFunction(typingApi, 'subscribeToTypingIndicators', (_firebase, _id, handlers) =>
+    addListener(() => data.typingIndicators, handlers),
   );
-  const saveReceiptTime = mock(receiptsApi, 'saveReceiptTime');
+  const saveReceiptTime = mockFunction(receiptsApi, 'saveReceiptTime');
 
   return {
-    saveReaction: mock(reactionsApi, 'saveReaction'),
-    deleteReaction: mock(reactionsApi, 'deleteReaction'),
-    saveTypingIndicator: mock(typingApi, 'saveTypingIndicator'),
-    deleteTypingIndicator: mock(typingApi, 'deleteTypingIndicator'),
+    saveReaction: mockFunction(reactionsApi, 'saveReaction'),
+    deleteReaction: mockFunction(reactionsApi, 'deleteReaction'),
+    saveTypingIndicator: mockFunction(typingApi, 'saveTypingIndicator'),
+    deleteTypingIndicator: mockFunction(typingApi, 'deleteTypingIndicator'),
     getWrittenReceiptFields: () => saveReceiptTime.mock.calls.map(([, , fieldName]) => fieldName),
     getListenerCount: () => listeners.size,
     update: changes => {

@@ -54,6 +54,7 @@ export const createFakeMessageServer = () => {
 
   return {
     messages,
+    getSentTexts: () => messages.map(message => message.text),
     getCalls: name => calls.filter(call => call.name === name).map(call => call.input),
     failNext: (name, ...faults) => faultsByName[name].push(...faults),
     callFunction: async (name, input) => {

@@ -12,7 +12,7 @@ import { createFakeMessageServer } from './createFakeMessageServer';
 
 export const CONVERSATION_ID = 'ana_mira';
 
-/** Mira's phone, running the draft and outbox tasks against a fake server. It needs fake timers. */
+/** Mira's phone, running the draft and outbox tasks against a fake server. */
 export const createSender = async () => {
   const services = createFakeServices();
   const server = createFakeMessageServer();
