@@ -1,38 +1,52 @@
-import { FieldValue, getFirestore, Timestamp } from 'firebase-admin/firestore';
+import { getFirestore, GrpcStatus, Timestamp } from 'firebase-admin/firestore';
 
 import { createRefusal } from '../callables/createRefusal.js';
 
-const getWindowEndMs = ({ windowMs }, nowMs) => (Math.floor(nowMs / windowMs) + 1) * windowMs;
+const CONFLICT_CODES = [
+  GrpcStatus.ALREADY_EXISTS,
+  GrpcStatus.FAILED_PRECONDITION,
+  GrpcStatus.NOT_FOUND,
+];
 
-/** The counter of the fixed window that contains `nowMs`. */
-export const getRateLimitRef = (rateLimit, subjectId, nowMs) =>
-  getFirestore().doc(
-    `rateLimits/${subjectId}_${rateLimit.reason}_${getWindowEndMs(rateLimit, nowMs)}`,
-  );
+export const getRateLimitRef = (rateLimit, subjectId) =>
+  getFirestore().doc(`rateLimits/${subjectId}_${rateLimit.reason}`);
+
+const writeIfUnchanged = ({ ref, exists, updateTime }, fields) =>
+  exists ? ref.update(fields, { lastUpdateTime: updateTime }) : ref.create(fields);
 
 /**
- * Counts one call by `subjectId`, and refuses it when the count exceeds `rateLimit.maxCount`.
+ * Records one call by `subjectId`, or refuses it when `rateLimit.maxCount` calls were accepted in
+ * the last `rateLimit.windowMs`. A refused call is not recorded, so retries do not extend the wait.
  *
- * It increments and then reads, without a transaction, so concurrent calls never wait for a lock
- * and never exceed the limit. A TTL policy on `expiresAt` deletes past windows.
+ * A precondition replaces a transaction, so concurrent calls never wait for a lock. A TTL policy
+ * on `expiresAt` deletes idle records.
  */
 export const consumeRateLimit = async (rateLimit, subjectId, nowMs) => {
   const { reason, maxCount, windowMs } = rateLimit;
-  const windowEndMs = getWindowEndMs(rateLimit, nowMs);
-  const counterRef = getRateLimitRef(rateLimit, subjectId, nowMs);
-
-  await counterRef.set(
-    { count: FieldValue.increment(1), expiresAt: Timestamp.fromMillis(windowEndMs) },
-    { merge: true },
+  const snapshot = await getRateLimitRef(rateLimit, subjectId).get();
+  const callTimesMs = (snapshot.get('callTimesMs') ?? []).filter(
+    callTimeMs => callTimeMs > nowMs - windowMs,
   );
-  const counter = await counterRef.get();
 
-  if (counter.get('count') > maxCount) {
+  if (callTimesMs.length >= maxCount) {
     throw createRefusal(
       'resource-exhausted',
       reason,
       `at most ${maxCount} calls are allowed in ${windowMs / 1000} s`,
-      { maxCount, retryAfterMs: windowEndMs - nowMs },
+      { maxCount, retryAfterMs: Math.min(...callTimesMs) + windowMs - nowMs },
     );
+  }
+
+  try {
+    await writeIfUnchanged(snapshot, {
+      callTimesMs: [...callTimesMs, nowMs],
+      expiresAt: Timestamp.fromMillis(nowMs + windowMs),
+    });
+  } catch (error) {
+    if (!CONFLICT_CODES.includes(error.code)) {
+      throw error;
+    }
+    // Each conflict is another accepted call, so maxCount bounds the retries.
+    await consumeRateLimit(rateLimit, subjectId, nowMs);
   }
 };

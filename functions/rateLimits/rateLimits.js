@@ -12,7 +12,7 @@ const MINUTE_MS = 60 * 1000;
 const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
 
-/** Keyed by callable. `reason` identifies the limit in refusals and in counter ids. */
+/** Keyed by callable. `reason` identifies the limit in refusals and in document ids. */
 export const RATE_LIMITS = Object.freeze({
   sendMessage: {
     reason: ERROR_REASONS.sendRateLimited,

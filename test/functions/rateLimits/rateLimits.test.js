@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Timestamp } from 'firebase-admin/firestore';
 import { hashEmail } from '../../../functions/accounts/signInCodes.js';
 import {
   consumeRateLimit,
@@ -8,62 +9,81 @@ import { RATE_LIMITS } from '../../../functions/rateLimits/rateLimits.js';
 import { arrangeFriendship, arrangeProfile } from '../../support/arrange.js';
 import { createUser } from '../../support/clients.js';
 import { expectRefusal, getOutcomes } from '../../support/expectRefusal.js';
+import { buildTextInput } from '../support/messages.js';
 
 describe('consumeRateLimit', () => {
   const RATE_LIMIT = { reason: 'testRateLimited', maxCount: 2, windowMs: 60_000 };
-  const WINDOW_START_MS = 1_800_000_000_000;
+  const MINUTE_START_MS = 1_800_000_000_000;
 
   let subjectId;
 
-  const consumeAt = offsetMs => consumeRateLimit(RATE_LIMIT, subjectId, WINDOW_START_MS + offsetMs);
+  const consumeAt = offsetMs => consumeRateLimit(RATE_LIMIT, subjectId, MINUTE_START_MS + offsetMs);
 
-  const consumeAll = async () => {
-    await consumeAt(0);
-    await consumeAt(0);
-  };
+  const readRecord = async () => (await getRateLimitRef(RATE_LIMIT, subjectId).get()).data();
 
   beforeEach(() => {
     subjectId = randomUUID();
   });
 
-  test('refuses the call after maxCount, with the time until the next window', async () => {
-    await consumeAll();
+  test('refuses the call after maxCount, with the time until the oldest call expires', async () => {
+    await consumeAt(10_000);
+    await consumeAt(20_000);
 
     await expect(consumeAt(45_000)).rejects.toMatchObject({
       code: 'resource-exhausted',
-      details: { reason: 'testRateLimited', maxCount: 2, retryAfterMs: 15_000 },
+      details: { reason: 'testRateLimited', maxCount: 2, retryAfterMs: 25_000 },
     });
   });
 
-  test('allows calls again in the next window', async () => {
-    await consumeAll();
+  test('holds across the start of a minute', async () => {
+    await consumeAt(-1);
+    await consumeAt(-1);
+
+    await expectRefusal(consumeAt(0), 'testRateLimited');
+  });
+
+  test('allows one call for each call that has left the window', async () => {
+    await consumeAt(0);
+    await consumeAt(1);
+
+    expect(await getOutcomes([consumeAt(60_000), consumeAt(60_000)])).toEqual([
+      'ok',
+      'testRateLimited',
+    ]);
+  });
+
+  test('does not count refused calls', async () => {
+    await consumeAt(0);
+    await consumeAt(0);
+    await getOutcomes([consumeAt(59_000), consumeAt(59_000)]);
 
     await expect(consumeAt(60_000)).resolves.toBeUndefined();
   });
 
   test('counts each subject separately', async () => {
-    await consumeAll();
+    await consumeAt(0);
+    await consumeAt(0);
 
     await expect(
-      consumeRateLimit(RATE_LIMIT, randomUUID(), WINDOW_START_MS),
+      consumeRateLimit(RATE_LIMIT, randomUUID(), MINUTE_START_MS),
     ).resolves.toBeUndefined();
   });
 
-  test('allows maxCount concurrent calls', async () => {
-    expect(await getOutcomes([consumeAt(0), consumeAt(0)])).toEqual(['ok', 'ok']);
-  });
-
-  test('never allows more than maxCount concurrent calls', async () => {
+  test('allows exactly maxCount of many concurrent calls', async () => {
     const outcomes = await getOutcomes(Array.from({ length: 6 }, () => consumeAt(0)));
 
-    expect(outcomes.filter(outcome => outcome === 'ok').length).toBeLessThanOrEqual(2);
+    expect(outcomes).toEqual(['ok', 'ok', ...Array(4).fill('testRateLimited')]);
   });
 
-  test('sets the counter to expire at the end of its window', async () => {
-    await consumeAt(1);
+  test('stores only the calls of the last window, until that window ends', async () => {
+    await consumeAt(0);
 
-    const counter = await getRateLimitRef(RATE_LIMIT, subjectId, WINDOW_START_MS).get();
-    expect(counter.get('expiresAt').toMillis()).toBe(WINDOW_START_MS + 60_000);
+    await consumeAt(60_000);
+
+    expect(await readRecord()).toEqual({
+      callTimesMs: [MINUTE_START_MS + 60_000],
+      expiresAt: Timestamp.fromMillis(MINUTE_START_MS + 120_000),
+    });
   });
 });
 
@@ -72,13 +92,7 @@ describe.each([
     name: 'sendMessage',
     maxCount: 60,
     reason: 'sendRateLimited',
-    buildInput: async user => ({
-      conversationId: await arrangeFriendship(user, await arrangeProfile()),
-      messageId: randomUUID(),
-      kind: 'text',
-      text: 'Hello',
-      lockDurationSec: 300,
-    }),
+    buildInput: async user => buildTextInput(await arrangeFriendship(user, await arrangeProfile())),
   },
   {
     name: 'searchUsers',
@@ -115,11 +129,10 @@ describe.each([
     const user = await createUser();
     const input = await buildInput(user);
     const subjectId = input.email ? hashEmail(input.email) : user.uid;
-    const rateLimit = RATE_LIMITS[name];
-    // The call may arrive after the current window ends.
-    for (const timeMs of [Date.now(), Date.now() + rateLimit.windowMs]) {
-      await getRateLimitRef(rateLimit, subjectId, timeMs).set({ count: earlierCallCount });
-    }
+    // Times in the future stay within the window, however late the call arrives.
+    await getRateLimitRef(RATE_LIMITS[name], subjectId).set({
+      callTimesMs: Array(earlierCallCount).fill(Date.now() + 3_600_000),
+    });
     return user.callFunction(name, input);
   };
 
