@@ -2,15 +2,21 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 export const PAGE_SIZE = 100;
 
-/** Awaits `handlePage(snapshots)` for each page of `query`. It may update or delete the page. */
-export const forEachPage = async (query, handlePage, pageSize = PAGE_SIZE) => {
+/** Yields the snapshots of `query`, a page at a time. The caller may update or delete a page. */
+export async function* readPages(query, pageSize = PAGE_SIZE) {
   let page = await query.limit(pageSize).get();
   while (!page.empty) {
-    await handlePage(page.docs);
+    yield page.docs;
     if (page.size < pageSize) {
       return;
     }
     page = await query.startAfter(page.docs.at(-1)).limit(pageSize).get();
+  }
+}
+
+export const forEachPage = async (query, handlePage, pageSize) => {
+  for await (const snapshots of readPages(query, pageSize)) {
+    await handlePage(snapshots);
   }
 };
 

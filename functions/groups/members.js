@@ -4,7 +4,11 @@ import { assertOtherUser } from '../accounts/userChecks.js';
 import { createRefusal } from '../callables/createRefusal.js';
 import { enqueueConversationDeletion } from '../deletions/enqueueDeletionJob.js';
 import { deleteMatches } from '../firestore/pages.js';
-import { getConversationRef, getFriendshipRef, getUserRef } from '../firestore/references.js';
+import {
+  getConversationRef,
+  getConversationSettingsRef,
+  getFriendshipRef,
+} from '../firestore/references.js';
 import { assertFriends } from '../friends/friendships.js';
 import { ERROR_REASONS } from '../shared/errorReasons.js';
 import { MAX_GROUP_MEMBER_COUNT } from '../shared/limits.js';
@@ -48,7 +52,7 @@ const writeMemberRemoval = (transaction, group, userId, now) => {
   const { adminId, memberIds, joinedAtByUserId } = group.data();
   const remainingIds = memberIds.filter(memberId => memberId !== userId);
 
-  transaction.delete(getUserRef(userId).collection('conversationSettings').doc(group.id));
+  transaction.delete(getConversationSettingsRef(userId, group.id));
   if (remainingIds.length === 0) {
     enqueueConversationDeletion(transaction, group.ref, now);
     return;

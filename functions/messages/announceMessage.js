@@ -1,7 +1,7 @@
 import { getDocuments } from '../firestore/getDocuments.js';
 import { deleteDocuments } from '../firestore/pages.js';
 import { getConversationRef, getMessageRef } from '../firestore/references.js';
-import { loadAudience } from '../notifications/loadAudience.js';
+import { listRecipients, loadAudience } from '../notifications/loadAudience.js';
 import { notifyNewMessage } from '../notifications/notifyNewMessage.js';
 import { advanceLastMessage } from './lastMessage.js';
 
@@ -27,7 +27,7 @@ export const announceMessage = async (services, { conversationId, messageId }) =
   }
   const conversation = { id: conversationId, ...conversationSnapshot.data() };
   const message = { id: messageId, ...messageSnapshot.data() };
-  const audience = await loadAudience(conversation, [message]);
+  const audience = await loadAudience(listRecipients(conversation, [message]));
   await Promise.all([
     notifyNewMessage(services, { conversation, message, audience }),
     removeObsoleteReceipts(conversationSnapshot.ref, message, audience),

@@ -2,7 +2,7 @@ import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 
 import { logFailure } from '../callables/logFailure.js';
 import { getDocuments } from '../firestore/getDocuments.js';
-import { getContentRef } from '../firestore/references.js';
+import { getContentRef, getMessageRef } from '../firestore/references.js';
 import { splitIntoChunks } from '../utilities/splitIntoChunks.js';
 import { pickContent } from './messageContent.js';
 
@@ -17,20 +17,30 @@ export const loadPendingMessages = async messageSnapshots => {
   const contentSnapshots = await getDocuments(
     messageSnapshots.map(({ ref }) => getContentRef(ref)),
   );
-  return messageSnapshots
-    .map((snapshot, index) => ({
-      ...snapshot.data(),
+  return messageSnapshots.flatMap((snapshot, index) => {
+    const contentData = contentSnapshots[index].data();
+    if (!contentData) {
+      return [];
+    }
+    const { senderId, createdAt, unlockAt, releasedAt } = snapshot.data();
+    return {
       id: snapshot.id,
       conversationId: snapshot.ref.parent.parent.id,
-      snapshot,
-      contentSnapshot: contentSnapshots[index],
-      content: pickContent(contentSnapshots[index].data()),
-    }))
-    .filter(message => message.contentSnapshot.exists);
+      senderId,
+      createdAt,
+      unlockAt,
+      releasedAt,
+      updateTime: snapshot.updateTime,
+      content: pickContent(contentData),
+      pushedDevicePaths: contentData.pushedDevicePaths ?? [],
+    };
+  });
 };
 
 const reloadDueMessages = async (messages, nowMs) => {
-  const snapshots = await getDocuments(messages.map(({ snapshot }) => snapshot.ref));
+  const snapshots = await getDocuments(
+    messages.map(({ conversationId, id }) => getMessageRef(conversationId, id)),
+  );
   return loadPendingMessages(
     snapshots.filter(
       snapshot =>
@@ -41,12 +51,12 @@ const reloadDueMessages = async (messages, nowMs) => {
 
 const commitRelease = (messages, releasedAt) => {
   const batch = getFirestore().batch();
-  for (const { snapshot, content } of messages) {
+  for (const { conversationId, id, content, updateTime } of messages) {
     batch.update(
-      snapshot.ref,
+      getMessageRef(conversationId, id),
       { ...content, state: 'unlocked', releasedAt },
       // Fails the batch if the message was deleted, or released by an overlapping run.
-      { lastUpdateTime: snapshot.updateTime },
+      { lastUpdateTime: updateTime },
     );
   }
   return batch.commit();
@@ -56,7 +66,7 @@ const releaseBatch = async (clock, messages, attemptNumber = 1) => {
   const releasedAt = Timestamp.fromMillis(clock.now());
   try {
     await commitRelease(messages, releasedAt);
-    return messages.map(message => ({ ...message, releasedAt }));
+    return messages.map(message => ({ ...message, content: null, releasedAt }));
   } catch (error) {
     if (attemptNumber === MAX_ATTEMPT_COUNT) {
       throw error;
@@ -67,8 +77,8 @@ const releaseBatch = async (clock, messages, attemptNumber = 1) => {
 };
 
 /**
- * Publishes the content of due `messages`, and returns those that this call released. The
- * messages of a failed batch stay locked for the next pass.
+ * Publishes the content of due `messages`, and returns those that this call released, without
+ * their content. The messages of a failed batch stay locked for the next pass.
  */
 export const releaseMessages = async (clock, messages) => {
   const releasedBatches = await Promise.all(

@@ -1,45 +1,47 @@
 import { getDocuments } from '../firestore/getDocuments.js';
-import { getBlockRef, getUserRef } from '../firestore/references.js';
+import { getBlockRef, getConversationSettingsRef } from '../firestore/references.js';
 import { canSeeMessage } from '../messages/messageAccess.js';
 
-const getSettingsRef = (userId, conversationId) =>
-  getUserRef(userId).collection('conversationSettings').doc(conversationId);
-
-/** Returns `{ userId, messages }` for each current member who can see another sender's message. */
+/**
+ * Returns `{ userId, conversation, messages }` for each current member who can see any of
+ * `messages` that someone else sent.
+ */
 export const listRecipients = (conversation, messages) =>
   conversation.memberIds
     .map(userId => ({
       userId,
+      conversation,
       messages: messages.filter(
         message => message.senderId !== userId && canSeeMessage(conversation, userId, message),
       ),
     }))
-    .filter(member => member.messages.length > 0);
+    .filter(recipient => recipient.messages.length > 0);
+
+const listSenderIds = messages => [...new Set(messages.map(message => message.senderId))];
 
 /**
- * Returns `{ userId, isMuted, messages }` for each current member who receives any of `messages`:
- * those sent by someone else, after the member joined, whom the member does not block.
+ * Adds `isMuted` to each of `recipients`, from `listRecipients` of any conversations, and removes
+ * the messages of senders whom they block. A recipient with no remaining message is left out.
  */
-export const loadAudience = async (conversation, messages) => {
-  const members = listRecipients(conversation, messages);
+export const loadAudience = async recipients => {
   const snapshots = await getDocuments(
-    members.flatMap(member => [
-      getSettingsRef(member.userId, conversation.id),
-      ...[...new Set(member.messages.map(message => message.senderId))].map(senderId =>
-        getBlockRef(member.userId, senderId),
-      ),
+    recipients.flatMap(({ userId, conversation, messages }) => [
+      getConversationSettingsRef(userId, conversation.id),
+      ...listSenderIds(messages).map(senderId => getBlockRef(userId, senderId)),
     ]),
   );
   const snapshotsByPath = new Map(snapshots.map(snapshot => [snapshot.ref.path, snapshot]));
   const getSnapshot = ref => snapshotsByPath.get(ref.path);
 
-  return members
-    .map(member => ({
-      userId: member.userId,
-      isMuted: getSnapshot(getSettingsRef(member.userId, conversation.id)).get('isMuted') === true,
-      messages: member.messages.filter(
-        message => !getSnapshot(getBlockRef(member.userId, message.senderId)).exists,
+  return recipients
+    .map(({ userId, conversation, messages }) => ({
+      userId,
+      conversation,
+      isMuted:
+        getSnapshot(getConversationSettingsRef(userId, conversation.id)).get('isMuted') === true,
+      messages: messages.filter(
+        ({ senderId }) => !getSnapshot(getBlockRef(userId, senderId)).exists,
       ),
     }))
-    .filter(member => member.messages.length > 0);
+    .filter(recipient => recipient.messages.length > 0);
 };

@@ -13,20 +13,20 @@ const loadDevices = async userId => {
 };
 
 /**
- * Returns one `{ ...recipient, locale, device }` for each recently seen device of each of
- * `recipients` (objects with a `userId`) who has not turned notifications off.
+ * Returns one `{ userId, locale, device }` for each recently seen device of each of `userIds` who
+ * has not turned notifications off.
  */
-export const loadPushTargets = async recipients => {
+export const loadPushTargets = async userIds => {
   const [preferences, deviceLists] = await Promise.all([
     getDocuments(
-      recipients.map(({ userId }) => getUserRef(userId).collection('settings').doc('preferences')),
+      userIds.map(userId => getUserRef(userId).collection('settings').doc('preferences')),
     ),
-    Promise.all(recipients.map(({ userId }) => loadDevices(userId))),
+    Promise.all(userIds.map(loadDevices)),
   ]);
-  return recipients.flatMap((recipient, index) => {
+  return userIds.flatMap((userId, index) => {
     const { locale, areNotificationsEnabled = true } = preferences[index].data() ?? {};
     return areNotificationsEnabled
-      ? deviceLists[index].map(device => ({ ...recipient, locale, device }))
+      ? deviceLists[index].map(device => ({ userId, locale, device }))
       : [];
   });
 };

@@ -8,7 +8,7 @@ import { sendPush } from './sendPush.js';
 export const notifyFriendRequest = async (services, { requesterId, addresseeId }) => {
   try {
     const [targets, displayNames] = await Promise.all([
-      loadPushTargets([{ userId: addresseeId }]),
+      loadPushTargets([addresseeId]),
       loadDisplayNames([requesterId]),
     ]);
     await Promise.all(

@@ -7,7 +7,7 @@ import { sendPush } from './sendPush.js';
 /** `audience` is the result of `loadAudience` for `message`. */
 export const notifyNewMessage = async (services, { conversation, message, audience }) => {
   const [targets, displayNames] = await Promise.all([
-    loadPushTargets(audience.filter(member => !member.isMuted)),
+    loadPushTargets(audience.filter(member => !member.isMuted).map(member => member.userId)),
     loadDisplayNames([message.senderId]),
   ]);
   await Promise.all(

@@ -117,8 +117,11 @@ describe('a run', () => {
     const indicators = getFirestore().collection('conversations/any/typingIndicators');
     await indicators.doc('stale').set({ updatedAt: Timestamp.fromMillis(START_MS - 5001) });
     await indicators.doc('live').set({ updatedAt: Timestamp.fromMillis(START_MS - 4000) });
+    const clock = createManualClock(START_MS);
 
-    await runUnlockJob(createServices(createInstantClock(START_MS)));
+    const run = runUnlockJob(createServices(clock));
+    clock.advanceTo(START_MS + 45000);
+    await run;
 
     expect((await indicators.get()).docs.map(indicator => indicator.id)).toEqual(['live']);
   });

@@ -5,7 +5,10 @@ import {
   arrangeProfile,
 } from '../../../dev/data/accounts.js';
 import { arrangeGroup } from '../../../dev/data/conversations.js';
-import { getConversationRef, getUserRef } from '../../../functions/firestore/references.js';
+import {
+  getConversationRef,
+  getConversationSettingsRef,
+} from '../../../functions/firestore/references.js';
 import { announceMessage } from '../../../functions/messages/announceMessage.js';
 import { runUnlockPass } from '../../../functions/messages/unlockJob.js';
 import { notifyFriendRequest } from '../../../functions/notifications/notifyFriendRequest.js';
@@ -22,17 +25,20 @@ const collectPushes = async runOperation => {
   return services.pushSender.pushes;
 };
 
-const unlock = services => runUnlockPass(services, UNLOCK_AT_MS);
+const runPass = services => runUnlockPass(services, UNLOCK_AT_MS);
+
+const arrangeMute = (user, conversationId) =>
+  getConversationSettingsRef(user.uid, conversationId).set({ isMuted: true });
 
 describe.each([
   ['new-message', announceMessage],
-  ['unlock', unlock],
-])('the %s push', (_type, notify) => {
+  ['unlock', runPass],
+])('the %s push', (_type, sendPushes) => {
   const arrangeAndNotify = async (chat, applyChange) => {
     const { id: messageId } = await arrangeLockedMessage(chat, { unlockAt: UNLOCK_AT_MS });
     await applyChange?.(chat);
     return collectPushes(services =>
-      notify(services, { conversationId: chat.conversationId, messageId }),
+      sendPushes(services, { conversationId: chat.conversationId, messageId }),
     );
   };
 
@@ -47,14 +53,7 @@ describe.each([
   });
 
   test.each([
-    [
-      'muted the chat',
-      ({ recipient, conversationId }) =>
-        getUserRef(recipient.uid)
-          .collection('conversationSettings')
-          .doc(conversationId)
-          .set({ isMuted: true }),
-    ],
+    ['muted the chat', ({ recipient, conversationId }) => arrangeMute(recipient, conversationId)],
     ['blocked the sender', ({ recipient, sender }) => arrangeBlock(recipient, sender)],
     [
       'turned notifications off',
@@ -81,7 +80,7 @@ test('the unlock push carries the id that it shares with the local alert', async
   const chat = await arrangeChat();
   const messageRef = await arrangeLockedMessage(chat, { unlockAt: UNLOCK_AT_MS });
 
-  expect(await collectPushes(unlock)).toEqual([
+  expect(await collectPushes(runPass)).toEqual([
     {
       token: chat.token,
       title: 'Ana',
@@ -110,13 +109,30 @@ test("messages that unlock together make one push, which does not count the reci
     await arrangeLockedMessage({ conversationId, sender }, { unlockAt: UNLOCK_AT_MS });
   }
 
-  expect(await collectPushes(unlock)).toMatchObject([
+  expect(await collectPushes(runPass)).toMatchObject([
     { title: 'Predictions', body: '2 messages just unlocked' },
   ]);
 });
 
+test('chats that unlock together each make their own push, unless muted', async () => {
+  const { sender, recipient } = await arrangeChat();
+  const conversationIds = await Promise.all(
+    ['First', 'Second', 'Muted'].map(name =>
+      arrangeGroup({ admin: sender, members: [recipient], name }),
+    ),
+  );
+  await arrangeMute(recipient, conversationIds[2]);
+  for (const conversationId of conversationIds) {
+    await arrangeLockedMessage({ conversationId, sender }, { unlockAt: UNLOCK_AT_MS });
+  }
+
+  const pushes = await collectPushes(runPass);
+
+  expect(pushes.map(push => push.title).sort()).toEqual(['First', 'Second']);
+});
+
 describe('the friend request push', () => {
-  const notify = ({ sender, recipient }) =>
+  const collectRequestPushes = ({ sender, recipient }) =>
     collectPushes(services =>
       notifyFriendRequest(services, { requesterId: sender.uid, addresseeId: recipient.uid }),
     );
@@ -125,7 +141,7 @@ describe('the friend request push', () => {
     const chat = await arrangeChat();
     await arrangePreferences(chat.recipient, { locale: 'es' });
 
-    expect(await notify(chat)).toMatchObject([
+    expect(await collectRequestPushes(chat)).toMatchObject([
       {
         body: '\u2068Ana\u2069 te envió una solicitud de amistad',
         data: { type: 'friendRequest', userId: chat.sender.uid },
@@ -137,6 +153,6 @@ describe('the friend request push', () => {
     const chat = await arrangeChat();
     await arrangePreferences(chat.recipient, { areNotificationsEnabled: false });
 
-    expect(await notify(chat)).toEqual([]);
+    expect(await collectRequestPushes(chat)).toEqual([]);
   });
 });

@@ -62,11 +62,12 @@ const arrangeScenario = async () => {
   return { users, tokens, conversationId, references, messageRefs, secrets };
 };
 
-const releaseScenario = async ({ references, messageRefs }) => {
+const releaseScenario = async ({ conversationId, references, messageRefs }) => {
   const services = createDevDependencies(ports);
   await Promise.all(references.map(expireLock));
   const messages = await loadPendingMessages(await adminFirestore.getAll(...messageRefs));
-  await completeReleases(services, await releaseMessages(services.clock, messages));
+  const releasedMessages = await releaseMessages(services.clock, messages);
+  await Promise.all(completeReleases(services, new Map([[conversationId, releasedMessages]])));
 };
 
 /** Returns, by role, all that the user could obtain. Roles take turns, as callables change data. */
