@@ -19,8 +19,18 @@ export const usePhone = ({ namespace, label, defaultLogin }) => {
   const getUrl = values => `phone.html?${new URLSearchParams({ namespace, ...values })}`;
   const [initialUrl] = useState(getUrl(parameters));
 
+  const stopApp = () => {
+    setServices(null);
+    return services?.removeListeners();
+  };
+
+  const restart = async () => {
+    await stopApp();
+    frameRef.current.contentWindow.location.reload();
+  };
+
   // The old app is unloaded first, so that it cannot write to the cleared storage.
-  const reinstall = changes => {
+  const reinstall = async changes => {
     const frame = frameRef.current;
     const nextParameters = { ...parameters, ...changes };
     const installApp = () => {
@@ -28,7 +38,7 @@ export const usePhone = ({ namespace, label, defaultLogin }) => {
       panelState.set('parameters', nextParameters);
       frame.src = getUrl(nextParameters);
     };
-    setServices(null);
+    await stopApp();
     frame.addEventListener('load', installApp, { once: true });
     frame.src = 'about:blank';
   };
@@ -40,7 +50,7 @@ export const usePhone = ({ namespace, label, defaultLogin }) => {
     parameters,
     services,
     reinstall,
-    restart: () => frameRef.current.contentWindow.location.reload(),
+    restart,
     /** Applies `change` to the fakes, and renders their new state. */
     update: change => {
       change(services);

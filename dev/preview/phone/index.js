@@ -3,7 +3,6 @@
  * docs/development.md lists the query parameters.
  */
 import { signInAnonymously, signInWithCustomToken } from 'firebase/auth';
-import { disableNetwork } from 'firebase/firestore';
 import { createRoot } from 'react-dom/client';
 import { StyleSheet, View } from 'react-native';
 import { enableScreens } from 'react-native-screens';
@@ -12,6 +11,7 @@ import { refreshInBackground } from '../../../src/refreshInBackground';
 import { createPreviewServices } from './createPreviewServices.js';
 import { createStoredMap } from './createStoredMap.js';
 import { installDeviceClock } from './installDeviceClock.js';
+import { removeListeners } from './removeListeners.js';
 
 const GRANTED_PERMISSIONS = { camera: 'granted', microphone: 'granted', notifications: 'granted' };
 
@@ -42,14 +42,18 @@ const startApp = async () => {
 
   const direction = services.layoutDirection.getDirection();
   document.documentElement.dir = direction;
-  createRoot(document.getElementById('root')).render(
+  const root = createRoot(document.getElementById('root'));
+  root.render(
     <View dir={direction} style={styles.screen}>
       <App services={services} />
     </View>,
   );
 
-  const closeListeners = () => disableNetwork(services.firebase.firestore);
-  window.phone = { ...services, deviceClock, closeListeners };
+  window.phone = {
+    ...services,
+    deviceClock,
+    removeListeners: () => removeListeners(root, services),
+  };
   window.frameElement?.dispatchEvent(new Event('appstart'));
 };
 

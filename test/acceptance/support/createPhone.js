@@ -19,9 +19,8 @@ export const createPhone = (page, installParameters) => {
     await getServices();
   };
 
-  // The emulator keeps serving the listeners of a page that just vanishes, which slows every write.
   const close = async () => {
-    await page.evaluate(() => window.phone?.closeListeners());
+    await page.evaluate(() => window.phone?.removeListeners());
     await page.goto('about:blank');
   };
 
@@ -30,9 +29,9 @@ export const createPhone = (page, installParameters) => {
     evaluate,
     start,
     close,
-    restart: async () => {
+    restart: async launchOptions => {
       await close();
-      await start();
+      await start(launchOptions);
     },
     setOnline: isOnline => evaluate(({ network }, value) => network.setOnline(value), isOnline),
     setForeground: isForeground =>
