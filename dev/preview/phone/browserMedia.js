@@ -45,7 +45,6 @@ export const httpTransport = {
 
 export const createBrowserAudioPlayer = () => {
   const audio = new Audio();
-  const playedUris = [];
 
   const getPositionMs = () => Math.round(audio.currentTime * 1000);
 
@@ -60,14 +59,11 @@ export const createBrowserAudioPlayer = () => {
       audio.onended = () => onEnd();
       seek(startMs);
       await audio.play();
-      playedUris.push(uri);
     },
     pause: async () => audio.pause(),
     resume: () => audio.play(),
     seek,
     stop: async () => audio.pause(),
-    playedUris,
-    isPlaying: () => !audio.paused,
     getPositionMs,
   };
 };

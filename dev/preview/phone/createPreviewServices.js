@@ -13,7 +13,6 @@ import { createFakeQrScanner } from '../../fakes/createFakeQrScanner.js';
 import { createFakeServices } from '../../fakes/createFakeServices.js';
 import { createFakeStorage } from '../../fakes/createFakeStorage.js';
 import {
-  createFakeAppState,
   createFakeDevice,
   createFakeLayoutDirection,
   createFakeLinks,
@@ -61,15 +60,11 @@ const createLayoutDirection = (deviceState, language) =>
     },
   });
 
-const createPushService = ({ deviceState, appState, launchData }) => {
+const createPushService = ({ deviceState, launchData }) => {
   const token = deviceState.get('pushToken') ?? `preview-${crypto.randomUUID()}`;
   deviceState.set('pushToken', token);
   const pushService = createFakePushService({ token, launchData });
-  createPushStream({ url: getLoopbackUrl(ports.fakes), token }).subscribe(push => {
-    if (appState.isForeground()) {
-      pushService.receivePush(push);
-    }
-  });
+  createPushStream({ url: getLoopbackUrl(ports.fakes), token }).subscribe(pushService.receivePush);
   return pushService;
 };
 
@@ -81,14 +76,11 @@ export const createPreviewServices = ({
   platform,
   launchUrl,
   launchData = 'null',
-}) => {
-  const network = createNetwork(deviceState);
-  const appState = createFakeAppState();
-
-  return createFakeServices({
+}) =>
+  createFakeServices({
+    // The network comes first: it replaces `fetch`, which the Firebase SDK reads when it starts.
+    network: createNetwork(deviceState),
     firebase: createFirebase(namespace),
-    network,
-    appState,
     storage: createFakeStorage(createStoredMap(namespace, 'storage')),
     device: createFakeDevice({ platform, languageTags: [language] }),
     layoutDirection: createLayoutDirection(deviceState, language),
@@ -102,6 +94,5 @@ export const createPreviewServices = ({
       transport: httpTransport,
     }),
     QrScanner: createFakeQrScanner(readOtherPhoneQrCode),
-    pushService: createPushService({ deviceState, appState, launchData: JSON.parse(launchData) }),
+    pushService: createPushService({ deviceState, launchData: JSON.parse(launchData) }),
   });
-};
