@@ -1,18 +1,27 @@
-import { arrangeAccount, arrangeFriendship, arrangeMessage } from '../support/arrange.js';
+import { arrangeAccount, arrangeMessage } from '../support/arrange.js';
 import {
   chooseSetting,
   fillField,
   openTab,
   pressButton,
+  signOut,
   submitPassword,
 } from './support/accountSteps.js';
+import { arrangeChat } from './support/conversation.js';
 import { expect, test } from './support/fixtures.js';
 
 const arrangeUserWithUnreadChat = async () => {
-  const [ana, mira] = await Promise.all([arrangeAccount({ displayName: 'Ana' }), arrangeAccount()]);
-  const conversationId = await arrangeFriendship(ana, mira);
+  const { ana, mira, conversationId } = await arrangeChat();
   await arrangeMessage({ conversationId, sender: ana, text: 'Surprise' });
   return mira;
+};
+
+const openSettingsOnTwoDevices = async openPhone => {
+  const user = await arrangeAccount();
+  const [first, second] = await Promise.all([openPhone({ user }), openPhone({ user })]);
+  await openTab(first.page, 'Settings');
+  await openTab(second.page, 'Settings');
+  return { user, first, second };
 };
 
 const listStoredKeys = phone => phone.evaluate(({ storage }) => storage.getAllKeys());
@@ -28,29 +37,29 @@ test('a message seen on one device is read on the other', async ({ openPhone }) 
   await expect(second.page.getByRole('button', unreadRow)).toBeHidden();
 });
 
-test('two devices show the same profile and preferences', async ({ openPhone }) => {
-  const user = await arrangeAccount();
-  const [first, second] = await Promise.all([openPhone({ user }), openPhone({ user })]);
-  await openTab(first.page, 'Settings');
-  await openTab(second.page, 'Settings');
+test('two devices show the same profile', async ({ openPhone }) => {
+  const { user, first, second } = await openSettingsOnTwoDevices(openPhone);
 
   await pressButton(first.page, user.email);
   await fillField(first.page, 'Display name', 'Zoë');
   await pressButton(first.page, 'Save');
+
+  await expect(second.page.getByRole('button', { name: 'Zoë' })).toBeVisible();
+});
+
+test('two devices have the same preferences', async ({ openPhone }) => {
+  const { first, second } = await openSettingsOnTwoDevices(openPhone);
+
   await chooseSetting(first.page, 'Theme', 'Dark');
   await first.page.getByRole('switch', { name: 'Notifications' }).click();
   await chooseSetting(first.page, 'Language', 'Français');
 
-  await expect(second.page.getByRole('button', { name: 'Zoë' })).toBeVisible();
   await expect(second.page.getByRole('button', { name: 'Thème Sombre' })).toBeVisible();
   await expect(second.page.getByRole('switch', { name: 'Notifications' })).not.toBeChecked();
 });
 
 test('deleting the data signs out every device', async ({ openPhone }) => {
-  const user = await arrangeAccount();
-  const [first, second] = await Promise.all([openPhone({ user }), openPhone({ user })]);
-  await openTab(first.page, 'Settings');
-  await openTab(second.page, 'Settings');
+  const { user, first, second } = await openSettingsOnTwoDevices(openPhone);
 
   await pressButton(first.page, 'Delete my data');
   await fillField(first.page, 'Username', user.username);
@@ -71,8 +80,7 @@ test('a second user sees nothing of a user who signed out offline', async ({ ope
   await openTab(page, 'Settings');
   await phone.setOnline(false);
   await page.getByRole('switch', { name: 'Notifications' }).click();
-  await pressButton(page, 'Sign out');
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await signOut(page);
 
   await pressButton(page, 'Sign in');
   await phone.setOnline(true);

@@ -1,5 +1,5 @@
-import { adminFirestore } from '../support/admin.js';
 import { arrangeProfile, createUsername } from '../support/arrange.js';
+import { readDocument } from '../support/readDocuments.js';
 import { fillField, pressButton } from './support/accountSteps.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -17,8 +17,8 @@ test('Check 1: a guest picks a username and reaches the empty Chats', async ({ o
   await pressButton(page, 'Save');
 
   await expect(page.getByText('No chats yet — add a friend')).toBeVisible();
-  const profile = await adminFirestore.doc(`users/${await getUid()}`).get();
-  expect(profile.data()).toMatchObject({ username, displayName: 'Mira', emoji: '🦉' });
+  const profile = await readDocument(`users/${await getUid()}`);
+  expect(profile).toMatchObject({ username, displayName: 'Mira', emoji: '🦉' });
 });
 
 test('Check 2: a username that differs only in case is taken', async ({ openPhone }) => {

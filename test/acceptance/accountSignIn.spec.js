@@ -1,19 +1,18 @@
-import { adminFirestore } from '../support/admin.js';
 import { arrangeAccount, createUsername } from '../support/arrange.js';
 import { createClient } from '../support/clients.js';
-import { waitForMail } from '../support/fakes.js';
+import { readDocument } from '../support/readDocuments.js';
 import {
   fillField,
   openTab,
   pressButton,
-  requestCode,
   submitPassword,
+  waitForSignInCode,
 } from './support/accountSteps.js';
 import { expect, test } from './support/fixtures.js';
 
 const createEmail = () => `${createUsername()}@example.com`;
 
-const readProfile = async user => (await adminFirestore.doc(`users/${user.uid}`).get()).data();
+const readProfile = user => readDocument(`users/${user.uid}`);
 
 const openSignInFromSettings = async page => {
   await openTab(page, 'Settings');
@@ -40,22 +39,31 @@ test('a guest who signs in by code with a new address keeps their uid', async ({
   const { page, user, getUid } = await openGuestPhone();
   await openSignInFromSettings(page);
 
-  const code = await requestCode(page, email);
+  await fillField(page, 'Email', email);
+  await pressButton(page, 'Email me a code');
+  const code = await waitForSignInCode(email);
   await fillField(page, '6-digit code', `${code.slice(0, 3)} ${code.slice(3)}`);
 
   await expect(page.getByRole('button', { name: email })).toBeVisible();
   expect(await getUid()).toBe(user.uid);
 });
 
-test('a wrong password and a declined switch leave the guest unchanged', async ({
-  openGuestPhone,
-}) => {
+test('a wrong password is reported, and the guest stays signed in', async ({ openGuestPhone }) => {
+  const account = await arrangeAccount();
+  const { page, user, getUid } = await openGuestPhone();
+  await openSignInFromSettings(page);
+
+  await submitPassword(page, { ...account, password: 'incorrect' });
+
+  await expect(page.getByText('That email and password don’t match.')).toBeVisible();
+  expect(await getUid()).toBe(user.uid);
+});
+
+test('a declined switch leaves the guest unchanged', async ({ openGuestPhone }) => {
   const account = await arrangeAccount();
   const { page, user, getUid, restart } = await openGuestPhone();
   await openSignInFromSettings(page);
 
-  await submitPassword(page, { ...account, password: 'incorrect' });
-  await expect(page.getByText('That email and password don’t match.')).toBeVisible();
   await submitPassword(page, account);
   await pressButton(page, 'Use another address');
   await restart();
@@ -81,7 +89,7 @@ test('a device signs out when the owner of its unverified address signs in', asy
   openGuestPhone,
 }) => {
   const email = createEmail();
-  const owner = await createClient();
+  const owner = createClient();
   const { page, restart } = await openGuestPhone();
   await openSignInFromSettings(page);
   await pressButton(page, 'Create an account');
@@ -89,7 +97,7 @@ test('a device signs out when the owner of its unverified address signs in', asy
   await page.getByRole('button', { name: email }).waitFor();
 
   await owner.callFunction('requestSignInCode', { email, locale: 'en' });
-  const [code] = (await waitForMail(email)).text.match(/\d{6}/);
+  const code = await waitForSignInCode(email);
   await owner.callFunction('verifySignInCode', { email, code });
   await restart();
 

@@ -5,9 +5,11 @@ import {
   arrangeProfile,
   arrangeUnlockAt,
 } from '../support/arrange.js';
+import { longPress } from './support/conversation.js';
 import { expect, test } from './support/fixtures.js';
 
-const arrangeChat = async (user, displayName) => {
+/** A new friend of `user` named `displayName`, and one locked message from that friend. */
+const arrangeLockedMessage = async (user, displayName) => {
   const sender = await arrangeProfile({ displayName });
   const conversationId = await arrangeFriendship(user, sender);
   const messageId = await arrangeMessage({ conversationId, sender, text: 'The coast' });
@@ -19,7 +21,7 @@ const getRow = (page, name) => page.getByRole('button', { name: new RegExp(`^${n
 
 test('the preview shows no content until the reveal has played', async ({ openPhone }) => {
   const user = await arrangeAccount();
-  const message = await arrangeChat(user, 'Ana');
+  const message = await arrangeLockedMessage(user, 'Ana');
   const { page } = await openPhone({ user });
   await expect(getRow(page, 'Ana')).toContainText('🔒 unlocks in');
 
@@ -34,11 +36,11 @@ test('the preview shows no content until the reveal has played', async ({ openPh
 
 test('"Mark as read" clears the badge on both devices', async ({ openPhone }) => {
   const user = await arrangeAccount();
-  await arrangeChat(user, 'Ana');
+  await arrangeLockedMessage(user, 'Ana');
   const [first, second] = await Promise.all([openPhone({ user }), openPhone({ user })]);
   await expect(second.page.getByLabel('1 unread message')).toBeVisible();
 
-  await first.page.getByText('🔒 unlocks in').click({ delay: 700 });
+  await longPress(getRow(first.page, 'Ana'));
   await first.page.getByRole('button', { name: 'Mark as read' }).click();
 
   await expect(second.page.getByLabel('1 unread message')).toBeHidden();
@@ -47,7 +49,7 @@ test('"Mark as read" clears the badge on both devices', async ({ openPhone }) =>
 test('an offline start shows the cached chats and a notice', async ({ openPhone }) => {
   const user = await arrangeAccount();
   const names = ['Ana', 'Léa', 'Yusuf'];
-  await Promise.all(names.map(name => arrangeChat(user, name)));
+  await Promise.all(names.map(name => arrangeLockedMessage(user, name)));
   const phone = await openPhone({ user });
   await Promise.all(names.map(name => getRow(phone.page, name).waitFor()));
   await phone.setOnline(false);
@@ -66,7 +68,7 @@ test('a message sent while the phone was offline shows on reconnection', async (
   const phone = await openPhone({ user });
   await expect(phone.page.getByText('No chats yet — add a friend')).toBeVisible();
   await phone.setOnline(false);
-  await arrangeChat(user, 'Ana');
+  await arrangeLockedMessage(user, 'Ana');
 
   await phone.setOnline(true);
 

@@ -4,6 +4,7 @@ import { signInAs } from '../support/clients.js';
 import { waitUntil } from '../support/waitUntil.js';
 import {
   attachPhoto,
+  chooseLockPreset,
   openLockTimePicker,
   recordVoiceNote,
   sendDraft,
@@ -15,7 +16,7 @@ import { loadTranslator } from './support/loadTranslator.js';
 
 const t = await loadTranslator('en');
 
-const openMirasChat = async openPhone => {
+const openChatAsMira = async openPhone => {
   const chat = await arrangeChat();
   const phone = await openPhone({ user: chat.mira });
   await openChat(phone.page, 'Ana');
@@ -38,7 +39,7 @@ const getOption = (page, wheelName, text) =>
   getWheel(page, wheelName).getByText(text, { exact: true }).locator('..');
 
 test('Check 3: a 4-minute lock is disabled', async ({ openPhone }) => {
-  const { page } = await openMirasChat(openPhone);
+  const { page } = await openChatAsMira(openPhone);
   await openLockTimePicker(page, t);
 
   await getOption(page, 'Hours', '0 h').click();
@@ -47,7 +48,7 @@ test('Check 3: a 4-minute lock is disabled', async ({ openPhone }) => {
 });
 
 test('Check 3: a 49-hour lock is disabled', async ({ openPhone }) => {
-  const { page } = await openMirasChat(openPhone);
+  const { page } = await openChatAsMira(openPhone);
   await openLockTimePicker(page, t);
 
   // The picker must be at rest: Chromium discards mouse-wheel input during an animated scroll.
@@ -63,10 +64,8 @@ for (const [preset, expectedDurationMs] of [
   ['48 h', 48 * 60 * MINUTE_MS],
 ]) {
   test(`Check 3: a lock of ${preset} is allowed`, async ({ openPhone }) => {
-    const { page, conversationId } = await openMirasChat(openPhone);
-    await openLockTimePicker(page, t);
-    await page.getByRole('radio', { name: preset }).click();
-    await page.getByRole('button', { name: 'Set lock time' }).click();
+    const { page, conversationId } = await openChatAsMira(openPhone);
+    await chooseLockPreset(page, t, preset);
 
     await sendDraft(page, t, 'Hello');
 
@@ -78,7 +77,7 @@ for (const [preset, expectedDurationMs] of [
 test('Check 7: a voice message has no link until it unlocks, and then plays', async ({
   openPhone,
 }) => {
-  const { page, ana, conversationId } = await openMirasChat(openPhone);
+  const { page, ana, conversationId } = await openChatAsMira(openPhone);
   await recordVoiceNote(page, t);
   await sendDraft(page, t);
   const [{ id: messageId }] = await waitForMessages(conversationId, 1);
@@ -94,11 +93,11 @@ test('Check 7: a voice message has no link until it unlocks, and then plays', as
   await arrangeUnlockAt({ conversationId, messageId, unlockAt: Date.now() });
   expect((await fetch((await getMediaLink()).url)).status).toBe(200);
 
-  const anasPhone = await openPhone({ user: ana });
-  await openChat(anasPhone.page, 'Mira');
-  await anasPhone.page.getByRole('button', { name: /^Play voice message/ }).click();
+  const anaPhone = await openPhone({ user: ana });
+  await openChat(anaPhone.page, 'Mira');
+  await anaPhone.page.getByRole('button', { name: /^Play voice message/ }).click();
   await expect
-    .poll(() => anasPhone.evaluate(({ audioPlayer }) => audioPlayer.getPositionMs()), {
+    .poll(() => anaPhone.evaluate(({ audioPlayer }) => audioPlayer.getPositionMs()), {
       intervals: [100],
     })
     .toBeGreaterThan(0);
@@ -107,7 +106,7 @@ test('Check 7: a voice message has no link until it unlocks, and then plays', as
 test('a photo and two texts queued offline arrive once and in order after a restart', async ({
   openPhone,
 }) => {
-  const { page, phone, conversationId } = await openMirasChat(openPhone);
+  const { page, phone, conversationId } = await openChatAsMira(openPhone);
   await phone.setOnline(false);
   await attachPhoto(page, t);
   await sendDraft(page, t);
@@ -128,7 +127,7 @@ test('a photo and two texts queued offline arrive once and in order after a rest
 });
 
 test('a lost response is retried without a second message', async ({ openPhone }) => {
-  const { page, conversationId } = await openMirasChat(openPhone);
+  const { page, conversationId } = await openChatAsMira(openPhone);
   const dropResponse = async route => {
     await route.fetch();
     await route.abort();
@@ -143,7 +142,7 @@ test('a lost response is retried without a second message', async ({ openPhone }
 });
 
 test('holding the microphone records, and releasing previews', async ({ openPhone }) => {
-  const { page } = await openMirasChat(openPhone);
+  const { page } = await openChatAsMira(openPhone);
   await page.getByRole('button', { name: 'Record a voice message' }).hover();
 
   await page.mouse.down();
@@ -154,7 +153,7 @@ test('holding the microphone records, and releasing previews', async ({ openPhon
 });
 
 test('sliding away from the microphone cancels the recording', async ({ openPhone }) => {
-  const { page } = await openMirasChat(openPhone);
+  const { page } = await openChatAsMira(openPhone);
   await page.getByRole('button', { name: 'Record a voice message' }).hover();
   await page.mouse.down();
   await waitForRecording(page);

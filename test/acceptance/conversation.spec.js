@@ -1,5 +1,3 @@
-import { getReceiptId } from '../../functions/shared/ids.js';
-import { adminFirestore } from '../support/admin.js';
 import { arrangeGroup, arrangeMessage, arrangeUnlockAt } from '../support/arrange.js';
 import { signInAs } from '../support/clients.js';
 import { waitUntil } from '../support/waitUntil.js';
@@ -7,19 +5,15 @@ import {
   arrangeChat,
   arrangeNotes,
   arrangePastMessage,
+  DAY_MS,
   longPress,
   MINUTE_MS,
   openChat,
+  readReceipt,
 } from './support/conversation.js';
 import { expect, test } from './support/fixtures.js';
 
-const DAY_MS = 24 * 60 * MINUTE_MS;
 const TWELVE_HOUR_COUNTDOWN = /^(12h 00m|11h 5\dm) \d\ds$/;
-
-const readReceipt = async (conversationId, messageId, user) => {
-  const path = `conversations/${conversationId}/receipts/${getReceiptId(messageId, user.uid)}`;
-  return (await adminFirestore.doc(path).get()).data();
-};
 
 const getBubble = (page, text) => page.getByRole('group', { name: text });
 
@@ -70,7 +64,7 @@ test('Check 5: a device clock one day ahead changes no countdown', async ({ open
   expect(await phone.page.content()).not.toContain('Surprise');
 });
 
-test('Check 11: the sender gets the seen tick and the reaction', async ({ openPhone }) => {
+test('Check 11: the sender sees a message delivered, seen and opened', async ({ openPhone }) => {
   const { ana, mira, conversationId } = await arrangeChat();
   const messageId = await arrangeMessage({ conversationId, sender: ana, text: 'Surprise' });
   const [sender, recipient] = await Promise.all([
@@ -85,9 +79,21 @@ test('Check 11: the sender gets the seen tick and the reaction', async ({ openPh
 
   await arrangeUnlockAt({ conversationId, messageId, unlockAt: Date.now() });
   await expect(getBubble(sender.page, /^You: Surprise.*Opened$/)).toBeVisible();
+});
+
+test('Check 11: a reaction appears on the other phone', async ({ openPhone }) => {
+  const { ana, mira, conversationId } = await arrangeChat();
+  await arrangePastMessage({ conversationId, sender: ana, text: 'Surprise' });
+  const [sender, recipient] = await Promise.all([
+    openPhone({ user: ana }),
+    openPhone({ user: mira }),
+  ]);
+  await openChat(sender.page, 'Mira');
+  await openChat(recipient.page, 'Ana');
 
   await longPress(getBubble(recipient.page, 'Surprise'));
   await recipient.page.getByRole('checkbox', { name: '😂' }).click();
+
   await expect(sender.page.getByText('😂 1')).toBeVisible();
 });
 

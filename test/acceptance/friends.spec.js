@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { arrangeAccount, arrangeFriendship } from '../support/arrange.js';
-import { OPERATOR_EMAIL, waitForMail } from '../support/fakes.js';
+import { arrangeAccount } from '../support/arrange.js';
 import { signInAs } from '../support/clients.js';
+import { OPERATOR_EMAIL, waitForMail } from '../support/fakes.js';
+import { openTab, pressButton } from './support/accountSteps.js';
+import { arrangeChat } from './support/conversation.js';
 import { expect, test } from './support/fixtures.js';
 
-const arrangeAnaAndMira = () =>
+const arrangeStrangers = () =>
   Promise.all([arrangeAccount({ displayName: 'Ana' }), arrangeAccount({ displayName: 'Mira' })]);
 
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).first().click();
-
+// The Friends screen has a top tab of the same name.
 const openFriends = page => page.getByRole('tab', { name: 'Friends' }).first().click();
 
 const openAddFriend = async page => {
@@ -21,8 +22,7 @@ const getUserRow = (page, user) => page.getByRole('button', { name: `@${user.use
 test('Check 9: a scanned QR code leads to a friendship and a direct chat', async ({
   openPhone,
 }) => {
-  test.slow();
-  const [ana, mira] = await arrangeAnaAndMira();
+  const [ana, mira] = await arrangeStrangers();
   const [anaPhone, miraPhone] = await Promise.all([
     openPhone({ user: ana }),
     openPhone({ user: mira }),
@@ -39,7 +39,7 @@ test('Check 9: a scanned QR code leads to a friendship and a direct chat', async
   await pressButton(anaPhone.page, 'Send request');
   await miraPhone.restart();
   await openFriends(miraPhone.page);
-  await miraPhone.page.getByRole('tab', { name: 'Requests' }).click();
+  await openTab(miraPhone.page, 'Requests');
   await pressButton(miraPhone.page, 'Accept, Ana');
 
   await expect(miraPhone.page.getByRole('button', { name: 'Ana, View profile' })).toBeVisible();
@@ -52,8 +52,7 @@ test('Check 9: a scanned QR code leads to a friendship and a direct chat', async
 });
 
 test('Check 10: a blocked user can neither find nor message the blocker', async ({ openPhone }) => {
-  const [ana, mira] = await arrangeAnaAndMira();
-  const conversationId = await arrangeFriendship(ana, mira);
+  const { ana, mira, conversationId } = await arrangeChat();
   const [anaPhone, miraPhone, miraClient] = await Promise.all([
     openPhone({ user: ana }),
     openPhone({ user: mira }),
@@ -81,7 +80,7 @@ test('Check 10: a blocked user can neither find nor message the blocker', async 
 });
 
 test('a request to a search result can be cancelled', async ({ openPhone }) => {
-  const [ana, mira] = await arrangeAnaAndMira();
+  const [ana, mira] = await arrangeStrangers();
   const { page } = await openPhone({ user: mira });
   await openAddFriend(page);
   await page.getByRole('searchbox').fill(` @${ana.username.toUpperCase()} `);
@@ -95,19 +94,17 @@ test('a request to a search result can be cancelled', async ({ openPhone }) => {
 test('a link that starts the app opens the profile, and from there the chat', async ({
   openPhone,
 }) => {
-  const [ana, mira] = await arrangeAnaAndMira();
-  await arrangeFriendship(ana, mira);
+  const { ana, mira } = await arrangeChat();
   const phone = await openPhone({ user: mira });
 
-  await phone.start({ launchUrl: `tillthen://user/${ana.uid}?username=${ana.username}` });
+  await phone.restart({ launchUrl: `tillthen://user/${ana.uid}?username=${ana.username}` });
   await pressButton(phone.page.getByRole('dialog'), 'Message');
 
   await expect(phone.page.getByRole('button', { name: 'Ana, View profile' })).toBeVisible();
 });
 
 test('a report reaches the operator with its comment', async ({ openPhone }) => {
-  const [ana, mira] = await arrangeAnaAndMira();
-  await arrangeFriendship(ana, mira);
+  const { ana, mira } = await arrangeChat();
   const { page } = await openPhone({ user: mira });
   await openFriends(page);
   await getUserRow(page, ana).click();

@@ -1,4 +1,3 @@
-import { adminFirestore } from '../support/admin.js';
 import {
   arrangeAccount,
   arrangeFriendship,
@@ -6,6 +5,7 @@ import {
   arrangeProfile,
 } from '../support/arrange.js';
 import { signInAs } from '../support/clients.js';
+import { readDocument } from '../support/readDocuments.js';
 import { expect, test } from './support/fixtures.js';
 
 const arrangeMiraWithFriends = async (...displayNames) => {
@@ -22,9 +22,6 @@ const openGroupInfo = async page => {
   await page.getByRole('button', { name: 'Book club, Group info' }).click();
 };
 
-const readGroup = async conversationId =>
-  (await adminFirestore.doc(`conversations/${conversationId}`).get()).data();
-
 test('Check 8: a 51st member is refused', async ({ openPhone }) => {
   const [mira, ana] = await arrangeMiraWithFriends('Ana');
   const members = await Promise.all(Array.from({ length: 49 }, () => arrangeProfile()));
@@ -40,7 +37,7 @@ test('Check 8: a 51st member is refused', async ({ openPhone }) => {
   await expect(
     miraClient.callFunction('addMember', { conversationId, userId: ana.uid }),
   ).rejects.toMatchObject({ details: { reason: 'groupFull' } });
-  expect((await readGroup(conversationId)).memberIds).toHaveLength(50);
+  expect((await readDocument(`conversations/${conversationId}`)).memberIds).toHaveLength(50);
 });
 
 test('a new group opens with its members', async ({ openPhone }) => {

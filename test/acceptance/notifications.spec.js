@@ -1,6 +1,8 @@
-import { adminFirestore } from '../support/admin.js';
 import { arrangeFriendRequest, arrangeMessage, arrangeProfile } from '../support/arrange.js';
-import { arrangeChat, openChat } from './support/conversation.js';
+import { readCollection } from '../support/readDocuments.js';
+import { waitUntil } from '../support/waitUntil.js';
+import { signOut } from './support/accountSteps.js';
+import { arrangeChat, MINUTE_MS, openChat, readReceipt } from './support/conversation.js';
 import { expect, test } from './support/fixtures.js';
 
 const NEW_MESSAGE_TEXT = /New locked message from .Ana./;
@@ -11,19 +13,16 @@ const getAlerts = phone =>
     scheduledAlerts,
   }));
 
-const signOut = async page => {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('button', { name: 'Continue as guest' }).waitFor();
-};
+// Only an event of the last 10 s gets a banner. A send time in the future keeps this one recent.
+const arrangeRecentMessage = message =>
+  arrangeMessage({ ...message, createdAt: Date.now() + MINUTE_MS });
 
 test('a banner announces a message and opens its chat', async ({ openPhone }) => {
   const { ana, mira, conversationId } = await arrangeChat();
   const { page } = await openPhone({ user: mira });
   await page.getByText('Ana').waitFor();
 
-  await arrangeMessage({ conversationId, sender: ana, text: 'Hi' });
+  await arrangeRecentMessage({ conversationId, sender: ana });
   await page.getByText(NEW_MESSAGE_TEXT).click();
 
   await expect(page.getByText('Message from Ana', { exact: true })).toBeVisible();
@@ -35,8 +34,9 @@ test('the open chat has no banner', async ({ openPhone }) => {
   await openChat(page, 'Ana');
   await page.getByRole('textbox', { name: 'Message' }).waitFor();
 
-  await arrangeMessage({ conversationId, sender: ana, text: 'Hi' });
-  await page.getByText('Message from Ana', { exact: true }).waitFor();
+  const messageId = await arrangeRecentMessage({ conversationId, sender: ana });
+  // The listener that marks a message as delivered is the one that announces it.
+  await waitUntil(async () => (await readReceipt(conversationId, messageId, mira)).deliveredAt);
 
   expect(await page.getByText(NEW_MESSAGE_TEXT).count()).toBe(0);
 });
@@ -65,7 +65,7 @@ test('the background refresh alerts of a new message and schedules its unlock', 
   await phone.page.getByText('Ana').waitFor();
   await phone.setForeground(false);
   await phone.setOnline(false);
-  const messageId = await arrangeMessage({ conversationId, sender: ana, text: 'Hi' });
+  const messageId = await arrangeMessage({ conversationId, sender: ana });
   await phone.setOnline(true);
 
   await phone.evaluate(({ pushService }) => pushService.runBackgroundRefresh());
@@ -78,7 +78,7 @@ test('the background refresh alerts of a new message and schedules its unlock', 
 
 test('signing out offline cancels the scheduled alerts', async ({ openPhone }) => {
   const { ana, mira, conversationId } = await arrangeChat();
-  await arrangeMessage({ conversationId, sender: ana, text: 'Hi' });
+  await arrangeMessage({ conversationId, sender: ana });
   const phone = await openPhone({ user: mira });
   await expect.poll(async () => (await getAlerts(phone)).scheduledAlerts).toHaveLength(1);
   await phone.setOnline(false);
@@ -90,12 +90,11 @@ test('signing out offline cancels the scheduled alerts', async ({ openPhone }) =
 
 test('signing out removes the push token', async ({ openPhone }) => {
   const { mira } = await arrangeChat();
-  const countDevices = async () =>
-    (await adminFirestore.collection(`users/${mira.uid}/devices`).get()).size;
+  const readDevices = () => readCollection(`users/${mira.uid}/devices`);
   const { page } = await openPhone({ user: mira });
-  await expect.poll(countDevices).toBe(1);
+  await expect.poll(readDevices).toHaveLength(1);
 
   await signOut(page);
 
-  expect(await countDevices()).toBe(0);
+  await expect.poll(readDevices).toEqual([]);
 });

@@ -12,16 +12,17 @@ export const chooseSetting = async (page, rowName, optionName) => {
   await page.getByRole('radio', { name: optionName }).click();
 };
 
+export const signOut = async page => {
+  await openTab(page, 'Settings');
+  await pressButton(page, 'Sign out');
+  await pressButton(page.getByRole('dialog'), 'Sign out');
+  await page.getByRole('button', { name: 'Continue as guest' }).waitFor();
+};
+
 export const submitPassword = async (page, { email, password }) => {
   await fillField(page, 'Email', email);
   await fillField(page, 'Password', password);
   await page.getByRole('textbox', { name: 'Password' }).press('Enter');
 };
 
-/** Requests a sign-in code on the sign-in screen, and resolves to the mailed code. */
-export const requestCode = async (page, email) => {
-  await fillField(page, 'Email', email);
-  await pressButton(page, 'Email me a code');
-  const { text } = await waitForMail(email);
-  return text.match(/\d{6}/)[0];
-};
+export const waitForSignInCode = async email => (await waitForMail(email)).text.match(/\d{6}/)[0];

@@ -32,6 +32,13 @@ export const openLockTimePicker = async (page, t) => {
   await page.getByText(t('composer.picker.title')).waitFor();
 };
 
+/** `preset` is the label of a quick choice, such as "5 min". */
+export const chooseLockPreset = async (page, t, preset) => {
+  await openLockTimePicker(page, t);
+  await page.getByRole('radio', { name: preset }).click();
+  await page.getByRole('button', { name: t('composer.picker.confirm') }).click();
+};
+
 /** Waits until a photo bubble shows its picture, and returns the bubble. */
 export const waitForPhoto = async (page, t) => {
   const photo = page.getByRole('button', { name: t('media.openPhoto') });

@@ -1,7 +1,10 @@
+import { getReceiptId } from '../../../functions/shared/ids.js';
 import { adminFirestore } from '../../support/admin.js';
 import { arrangeAccount, arrangeFriendship, arrangeMessage } from '../../support/arrange.js';
+import { readDocument } from '../../support/readDocuments.js';
 
 export const MINUTE_MS = 60 * 1000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /** Two friends, Ana and Mira, and their empty chat. `anaOverrides` changes Ana's profile. */
 export const arrangeChat = async anaOverrides => {
@@ -47,7 +50,17 @@ export const arrangeNotes = async ({ conversationId, sender, count }) => {
   return messageIds;
 };
 
+export const readReceipt = (conversationId, messageId, user) =>
+  readDocument(`conversations/${conversationId}/receipts/${getReceiptId(messageId, user.uid)}`);
+
 /** Taps the row of Chats that is named `name`. "Unlocking next" cards come before the rows. */
 export const openChat = (page, name) => page.getByText(name).last().click();
 
-export const longPress = locator => locator.click({ delay: 700 });
+/** Holds until the press has opened a sheet. A fixed duration is too short for a busy page. */
+export const longPress = async locator => {
+  const page = locator.page();
+  await locator.hover();
+  await page.mouse.down();
+  await page.getByRole('dialog').waitFor();
+  await page.mouse.up();
+};
