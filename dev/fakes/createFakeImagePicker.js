@@ -8,17 +8,15 @@ const createDefaultImage = pickIndex => ({
 
 /** Each pick resolves to `createImage(pickIndex)`, unless a control has replaced the next one. */
 export const createFakeImagePicker = (createImage = createDefaultImage) => {
-  const requestedSources = [];
   const nextOutcomes = [];
+  let pickCount = 0;
 
   return {
-    pickImage: async source => {
-      const image = createImage(requestedSources.length);
-      requestedSources.push(source);
+    pickImage: async () => {
+      const image = createImage(pickCount++);
       const getOutcome = nextOutcomes.shift();
       return getOutcome ? getOutcome(image) : image;
     },
-    requestedSources,
     overrideNextPick: fields => nextOutcomes.push(image => ({ ...image, ...fields })),
     cancelNextPick: () => nextOutcomes.push(() => null),
     failNextPick: reason =>

@@ -1,5 +1,5 @@
-const HOUR = 60;
-const DAY = 24 * HOUR;
+const HOUR_MIN = 60;
+const DAY_MIN = 24 * HOUR_MIN;
 
 /**
  * A chat with a `name` is a group, whose first member is its admin. `sentMin` and `unlockMin` are
@@ -12,15 +12,15 @@ export const SEED_CHATS = [
     messages: [
       {
         from: 'tomas',
-        sentMin: -6 * DAY,
-        unlockMin: -5 * DAY,
+        sentMin: -6 * DAY_MIN,
+        unlockMin: -5 * DAY_MIN,
         text: 'By the time you read this I will have quit. Wish me luck.',
         reactions: { mira: '🔥' },
       },
       {
         from: 'mira',
-        sentMin: -5 * DAY + 10,
-        unlockMin: -5 * DAY + 15,
+        sentMin: -5 * DAY_MIN + 10,
+        unlockMin: -5 * DAY_MIN + 15,
         text: 'Finally! Dinner is on me.',
       },
     ],
@@ -28,15 +28,21 @@ export const SEED_CHATS = [
   {
     members: ['mira', 'priya'],
     messages: [
-      { from: 'priya', sentMin: -3 * DAY, unlockMin: -2.5 * DAY, kind: 'image', sceneIndex: 1 },
       {
         from: 'priya',
-        sentMin: -3 * DAY + 2,
-        unlockMin: -2.5 * DAY,
+        sentMin: -3 * DAY_MIN,
+        unlockMin: -2.5 * DAY_MIN,
+        kind: 'image',
+        sceneIndex: 1,
+      },
+      {
+        from: 'priya',
+        sentMin: -3 * DAY_MIN + 2,
+        unlockMin: -2.5 * DAY_MIN,
         text: 'Made it to the top. Never again.',
         reactions: { mira: '😂' },
       },
-      { from: 'mira', sentMin: -2 * DAY, unlockMin: -2 * DAY + HOUR, kind: 'voice' },
+      { from: 'mira', sentMin: -2 * DAY_MIN, unlockMin: -2 * DAY_MIN + HOUR_MIN, kind: 'voice' },
     ],
   },
   {
@@ -45,15 +51,15 @@ export const SEED_CHATS = [
     messages: [
       {
         from: 'mira',
-        sentMin: -2 * DAY,
-        unlockMin: -DAY - HOUR,
+        sentMin: -2 * DAY_MIN,
+        unlockMin: -DAY_MIN - HOUR_MIN,
         text: 'Confession: I am the one who booked the band.',
         reactions: { tomas: '❤️', priya: '❤️' },
       },
       {
         from: 'tomas',
-        sentMin: -DAY - 30,
-        unlockMin: -DAY,
+        sentMin: -DAY_MIN - 30,
+        unlockMin: -DAY_MIN,
         text: 'I knew it was you!',
         replyTo: 0,
       },
@@ -64,14 +70,14 @@ export const SEED_CHATS = [
     messages: [
       {
         from: 'yusuf',
-        sentMin: -DAY,
-        unlockMin: -12 * HOUR,
+        sentMin: -DAY_MIN,
+        unlockMin: -12 * HOUR_MIN,
         text: 'Interview is tomorrow. Send me something for afterwards.',
       },
       {
         from: 'mira',
         sentMin: -115,
-        unlockMin: 22 * HOUR + 5,
+        unlockMin: 22 * HOUR_MIN + 5,
         text: 'However it went, I am proud of you.',
       },
     ],
@@ -79,7 +85,12 @@ export const SEED_CHATS = [
   {
     members: ['mira', 'lea'],
     messages: [
-      { from: 'mira', sentMin: -8 * HOUR, unlockMin: -7 * HOUR, text: 'So? Did you get the keys?' },
+      {
+        from: 'mira',
+        sentMin: -8 * HOUR_MIN,
+        unlockMin: -7 * HOUR_MIN,
+        text: 'So? Did you get the keys?',
+      },
       {
         from: 'lea',
         sentMin: -100,
@@ -96,7 +107,7 @@ export const SEED_CHATS = [
     messages: [
       {
         from: 'mira',
-        sentMin: -3 * HOUR,
+        sentMin: -3 * HOUR_MIN,
         unlockMin: -175,
         text: 'Lock your predictions until the final whistle. Loser buys pizza.',
         reactions: { ana_m: '👍', yusuf: '👍', tomas: '🍕' },
@@ -124,19 +135,19 @@ export const SEED_CHATS = [
     messages: [
       {
         from: 'mira',
-        sentMin: -9 * HOUR,
-        unlockMin: -8 * HOUR,
+        sentMin: -9 * HOUR_MIN,
+        unlockMin: -8 * HOUR_MIN,
         text: 'Guess where I’m taking you on Saturday',
         reactions: { ana_m: '😍' },
       },
-      { from: 'ana_m', sentMin: -6 * HOUR, unlockMin: -5 * HOUR, kind: 'voice' },
+      { from: 'ana_m', sentMin: -6 * HOUR_MIN, unlockMin: -5 * HOUR_MIN, kind: 'voice' },
       {
         from: 'mira',
-        sentMin: -2 * HOUR,
-        unlockMin: 11 * HOUR + 58,
+        sentMin: -2 * HOUR_MIN,
+        unlockMin: 11 * HOUR_MIN + 58,
         text: 'The coast. Train at 9:10, bring a swimsuit.',
       },
-      { from: 'ana_m', sentMin: -HOUR, unlockMin: -55, text: 'This wait is cruel', replyTo: 2 },
+      { from: 'ana_m', sentMin: -HOUR_MIN, unlockMin: -55, text: 'This wait is cruel', replyTo: 2 },
       {
         from: 'ana_m',
         sentMin: -1,

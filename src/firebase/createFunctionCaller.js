@@ -25,7 +25,7 @@ export const createFunctionCaller =
       addClockSample(error.details);
       const appError = toAppError(error);
       if (isSessionEndError(appError)) {
-        onSessionRefused?.();
+        onSessionRefused();
       }
       throw appError;
     }

@@ -10,7 +10,7 @@ const toProfile = (id, user) => {
   return { id, username, displayName, emoji, isGuest };
 };
 
-/** A user without a profile is `{ id, isDeleted: true, deletedAt }`; null if there never was one. */
+/** A missing profile is `{ id, isDeleted: true, deletedAt }`, with a null time if it never existed. */
 export const subscribeToProfile = ({ firestore }, userId, { onData, onError }) =>
   subscribeToDocument(doc(firestore, 'users', userId), {
     onData: user => onData(toProfile(userId, user)),

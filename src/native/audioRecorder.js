@@ -1,5 +1,4 @@
 import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
-import { AppState } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';
 import {
   AudioEncoderAndroidType,
@@ -9,9 +8,9 @@ import {
 import { v4 as createUuid } from 'uuid';
 
 import { createSerialQueue } from './createSerialQueue';
+import { watchForInterruption } from './watchForInterruption';
 
 const PROGRESS_INTERVAL_SEC = 0.1;
-const PROGRESS_TIMEOUT_MS = 2000;
 const SILENCE_DB = -60;
 const IS_METERING_ENABLED = true;
 
@@ -26,54 +25,6 @@ const AUDIO_SETTINGS = {
 
 const convertToLevel = (meteringDb = SILENCE_DB) =>
   Math.min(1, Math.max(0, 1 - meteringDb / SILENCE_DB));
-
-/**
- * nitro-sound has no interruption event. On iOS a call ends the progress events; on Android it
- * moves the app to the background, where the microphone records silence.
- */
-const watchForInterruption = (sound, onInterrupt) => {
-  let timer;
-  let isWatching = true;
-
-  const stopWatching = () => {
-    isWatching = false;
-    clearTimeout(timer);
-    subscription.remove();
-  };
-  const reportInterruption = () => {
-    stopWatching();
-    onInterrupt();
-  };
-  // On iOS, scrolling also suspends the progress events. pauseRecorder rejects only if the
-  // recorder has stopped; resuming a stopped one could overwrite its file.
-  const checkRecorder = async () => {
-    try {
-      await sound.pauseRecorder();
-      if (isWatching) {
-        await sound.resumeRecorder();
-        resetTimeout();
-      }
-    } catch {
-      if (isWatching) {
-        reportInterruption();
-      }
-    }
-  };
-  const resetTimeout = () => {
-    clearTimeout(timer);
-    if (isWatching) {
-      timer = setTimeout(checkRecorder, PROGRESS_TIMEOUT_MS);
-    }
-  };
-  const subscription = AppState.addEventListener('change', state => {
-    if (state === 'background') {
-      reportInterruption();
-    }
-  });
-
-  resetTimeout();
-  return { resetTimeout, stopWatching };
-};
 
 /** Resolves to a function that finishes the recording. */
 const startRecording = async ({ onProgress, onInterrupt }) => {

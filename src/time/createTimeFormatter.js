@@ -3,7 +3,7 @@ import { getDayDifference } from './calendar';
 import { MINUTE_MS, SECOND_MS } from './durations';
 
 const DAY_KEYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
-const WEEK_DAY_COUNT = 7;
+const DAYS_PER_WEEK = 7;
 
 const padNumber = number => String(number).padStart(2, '0');
 
@@ -12,6 +12,9 @@ const splitSeconds = totalSeconds => ({
   minutes: Math.floor(totalSeconds / 60) % 60,
   seconds: totalSeconds % 60,
 });
+
+const splitRemainingTime = remainingMs =>
+  splitSeconds(Math.max(0, Math.ceil(remainingMs / SECOND_MS)));
 
 /** Formats times and durations in the app's language, in the device's time zone. */
 export const createTimeFormatter = ({ t, language, uses24HourClock }) => {
@@ -49,7 +52,7 @@ export const createTimeFormatter = ({ t, language, uses24HourClock }) => {
     if (dayDifference in DAY_KEYS) {
       return t(`time.${DAY_KEYS[dayDifference]}`);
     }
-    return Math.abs(dayDifference) < WEEK_DAY_COUNT
+    return Math.abs(dayDifference) < DAYS_PER_WEEK
       ? nameFormat.format(timeMs)
       : formatDate(timeMs, nowMs);
   };
@@ -76,9 +79,7 @@ export const createTimeFormatter = ({ t, language, uses24HourClock }) => {
 
     /** "11h 58m 04s", "4m 12s" or "9s". */
     formatCountdown: remainingMs => {
-      const { hours, minutes, seconds } = splitSeconds(
-        Math.max(0, Math.ceil(remainingMs / SECOND_MS)),
-      );
+      const { hours, minutes, seconds } = splitRemainingTime(remainingMs);
       if (hours > 0) {
         return joinUnits('narrow', {
           hours,
@@ -94,9 +95,7 @@ export const createTimeFormatter = ({ t, language, uses24HourClock }) => {
 
     /** "3h 12m", "4m", or "9s" in the last minute. */
     formatRemaining: remainingMs => {
-      const { hours, minutes, seconds } = splitSeconds(
-        Math.max(0, Math.ceil(remainingMs / SECOND_MS)),
-      );
+      const { hours, minutes, seconds } = splitRemainingTime(remainingMs);
       return joinUnits(
         'narrow',
         hours + minutes > 0

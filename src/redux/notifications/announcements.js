@@ -91,14 +91,3 @@ export const watchEvents =
       dispatch(watchState(selectProfilesById, announce)),
     ]);
   };
-
-/** Shows the pushes that arrive in the background. In the foreground, the listeners are first. */
-export const watchPushes =
-  () =>
-  (_dispatch, getState, { services, i18n }) =>
-    services.pushService.onMessage(({ title, body, data }) => {
-      if (data.recipientId === selectUserId(getState()) && !selectIsForeground(getState())) {
-        const notification = { id: data.notificationId, title, body, data };
-        services.pushService.showAlert(notification, getChannelOptions(i18n));
-      }
-    });

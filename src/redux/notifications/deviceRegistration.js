@@ -10,7 +10,7 @@ import { selectPermissionStatus } from './notificationsSlice';
 
 const UNREGISTER_TIMEOUT_MS = 3000;
 
-const getDeviceId = async services => {
+const getOrCreateDeviceId = async services => {
   const deviceStorage = getDeviceStorage(services);
   const deviceId = (await deviceStorage.read('deviceId')) ?? createUuid();
   await deviceStorage.write('deviceId', deviceId);
@@ -21,8 +21,11 @@ const registerDevice =
   userId =>
   async (_dispatch, getState, { services, firebase }) => {
     const pushToken = await services.pushService.register();
-    const deviceId = pushToken && (await getDeviceId(services));
-    if (pushToken && selectUserId(getState()) === userId) {
+    if (!pushToken) {
+      return;
+    }
+    const deviceId = await getOrCreateDeviceId(services);
+    if (selectUserId(getState()) === userId) {
       await saveDevice(firebase, userId, deviceId, {
         pushToken,
         platform: services.device.platform,
@@ -39,7 +42,7 @@ export const watchDeviceRegistration = () => (dispatch, getState) =>
     ),
   );
 
-/** Removes this device's push token if the server answers soon. It never delays a sign-out long. */
+/** Removes this device's push token, unless the server is unreachable or exceeds the timeout. */
 export const unregisterDevice =
   () =>
   async (_dispatch, getState, { services, firebase }) => {

@@ -1,9 +1,10 @@
 import { combineStopFunctions, startTasksAfter } from '../startTasks';
-import { loadAnnouncedKeys, watchEvents, watchPushes } from './announcements';
+import { loadAnnouncedKeys, watchEvents } from './announcements';
 import { watchDeviceRegistration } from './deviceRegistration';
 import { loadSenderProfiles } from './loadSenderProfiles';
 import { watchNotificationPermission } from './notificationPermission';
 import { watchUnlockAlerts } from './unlockAlerts';
+import { watchPushes } from './watchPushes';
 
 export const runNotifications = () => dispatch =>
   combineStopFunctions([
