@@ -1,12 +1,12 @@
-import notifee from 'react-native-notify-kit';
+import notifee, { AlarmType, TriggerType } from 'react-native-notify-kit';
 
 import { createAlerts } from '../../src/native/push/alerts';
+import { MINUTE_MS } from '../../src/time/durations';
 import { setPlatform } from './support/platform';
 
 jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
 
-const NOW = Date.parse('2027-03-01T12:00:00Z');
-const MINUTE_MS = 60000;
+const NOW_MS = Date.parse('2027-03-01T12:00:00Z');
 const OPTIONS = { channelName: 'Mensajes' };
 
 const { replaceScheduledAlerts, showAlert, cancelAllAlerts } = createAlerts();
@@ -16,7 +16,7 @@ const createAlert = overrides => ({
   title: 'Ana',
   body: 'A message unlocked',
   data: { conversationId: 'chat' },
-  fireAt: NOW + MINUTE_MS,
+  fireAt: NOW_MS + MINUTE_MS,
   ...overrides,
 });
 
@@ -24,7 +24,7 @@ const getScheduledIds = () => notifee.createTriggerNotification.mock.calls.map((
 
 beforeEach(() => {
   jest.clearAllMocks();
-  jest.setSystemTime(NOW);
+  jest.setSystemTime(NOW_MS);
   notifee.getTriggerNotificationIds.mockResolvedValue([]);
 });
 
@@ -33,19 +33,23 @@ test('an alert is an exact alarm that fires while the device is idle', async () 
 
   expect(notifee.createTriggerNotification).toHaveBeenCalledWith(
     expect.objectContaining({ id: 'chat_1', title: 'Ana', data: { conversationId: 'chat' } }),
-    { type: 0, timestamp: NOW + MINUTE_MS, alarmManager: { type: 3 } },
+    {
+      type: TriggerType.TIMESTAMP,
+      timestamp: NOW_MS + MINUTE_MS,
+      alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
+    },
   );
 });
 
 test('a fireAt between seconds is rounded up', async () => {
-  await replaceScheduledAlerts([createAlert({ fireAt: NOW + 5001 })], OPTIONS);
+  await replaceScheduledAlerts([createAlert({ fireAt: NOW_MS + 5001 })], OPTIONS);
 
-  expect(notifee.createTriggerNotification.mock.lastCall[1].timestamp).toBe(NOW + 6000);
+  expect(notifee.createTriggerNotification.mock.lastCall[1].timestamp).toBe(NOW_MS + 6000);
 });
 
 test('only the nearest 64 alerts are scheduled', async () => {
   const alerts = Array.from({ length: 70 }, (_, index) =>
-    createAlert({ id: `alert_${index}`, fireAt: NOW + (index + 1) * MINUTE_MS }),
+    createAlert({ id: `alert_${index}`, fireAt: NOW_MS + (index + 1) * MINUTE_MS }),
   );
 
   await replaceScheduledAlerts([...alerts].reverse(), OPTIONS);
@@ -64,7 +68,7 @@ test('a scheduled alert that is no longer listed is cancelled', async () => {
 test('an overdue alert is neither scheduled again nor cancelled', async () => {
   notifee.getTriggerNotificationIds.mockResolvedValue(['chat_1']);
 
-  await replaceScheduledAlerts([createAlert({ fireAt: NOW - 1 })], OPTIONS);
+  await replaceScheduledAlerts([createAlert({ fireAt: NOW_MS - 1 })], OPTIONS);
 
   expect(getScheduledIds()).toEqual([]);
   expect(notifee.cancelTriggerNotification).not.toHaveBeenCalled();

@@ -1,5 +1,9 @@
 import { FileSystem } from 'react-native-file-access';
-import { createSound } from 'react-native-nitro-sound';
+import {
+  AudioEncoderAndroidType,
+  createSound,
+  OutputFormatAndroidType,
+} from 'react-native-nitro-sound';
 
 import { createAudioRecorder } from '../../src/native/audioRecorder';
 import { screenState } from './support/keepAwakeMock';
@@ -18,14 +22,11 @@ let emitAppState;
 beforeEach(() => {
   screenState.isKeptAwake = false;
   sound = createSoundMock();
-  createSound.mockImplementation(createSoundMock).mockReturnValueOnce(sound);
+  createSound.mockReset().mockImplementation(createSoundMock).mockReturnValueOnce(sound);
   FileSystem.stat.mockResolvedValue({ size: 160000 });
   emitAppState = mockAppStateEvents();
   listeners = { onProgress: jest.fn(), onInterrupt: jest.fn() };
   recorder = createAudioRecorder();
-});
-afterEach(() => {
-  createSound.mockReset();
 });
 
 test('it records mono AAC in an MPEG-4 file, with metering', async () => {
@@ -35,8 +36,8 @@ test('it records mono AAC in an MPEG-4 file, with metering', async () => {
     expect.stringMatching(/^\/app\/cache\/.+\.m4a$/),
     expect.objectContaining({
       AVFormatIDKeyIOS: 'aac',
-      AudioEncoderAndroid: 3,
-      OutputFormatAndroid: 2,
+      AudioEncoderAndroid: AudioEncoderAndroidType.AAC,
+      OutputFormatAndroid: OutputFormatAndroidType.MPEG_4,
       AudioChannels: 1,
     }),
     true,

@@ -36,16 +36,19 @@ beforeEach(() => {
 });
 afterEach(() => jest.restoreAllMocks());
 
-test('a photo with EXIF orientation 6 reports the upright size of the encoded file', async () => {
-  const image = await pickFromLibrary();
-
-  expect(image).toEqual({
+test('the result describes the encoded file, not the original', async () => {
+  expect(await pickFromLibrary()).toEqual({
     uri: RESIZED.uri,
     contentType: 'image/jpeg',
     width: 1536,
     height: 2048,
     sizeBytes: 500000,
   });
+});
+
+test('a photo is fitted within 2,048 px, with no rotation beyond its EXIF orientation', async () => {
+  await pickFromLibrary();
+
   expect(getResizeOptions()).toMatchObject({
     width: 2048,
     height: 2048,

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { signOutOfAuth } from '../../../src/firebase/auth';
 import ProfileSetupScreen from '../../../src/views/profile/ProfileSetupScreen';
 import { createTestContext } from '../support/createTestContext';
+import { pressButton, pressByRole, typeInto } from '../support/interactions';
 import { renderScreen } from '../support/renderInApp';
 
 jest.mock('../../../src/firebase/auth');
@@ -16,13 +17,9 @@ const renderSetup = () =>
     }),
   );
 
-const fillField = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-
-const pressButton = name => userEvent.press(screen.getByRole('button', { name }));
-
 const saveProfile = async (username, displayName) => {
-  fillField('Username', username);
-  fillField('Display name', displayName);
+  typeInto('Username', username);
+  typeInto('Display name', displayName);
   await pressButton('Save');
 };
 
@@ -35,7 +32,7 @@ beforeEach(() => {
 test('checks only the username at which typing pauses', async () => {
   const { callFunction } = renderSetup();
 
-  ['mir', 'mira', ' @Mira_2 '].forEach(text => fillField('Username', text));
+  ['mir', 'mira', ' @Mira_2 '].forEach(text => typeInto('Username', text));
 
   expect(await screen.findByText('@mira_2 is available')).toBeOnTheScreen();
   expect(callFunction.mock.calls).toEqual([['checkUsername', { username: 'mira_2' }]]);
@@ -46,9 +43,9 @@ test('ignores a late answer for an earlier username', async () => {
   renderSetup().callFunction.mockReturnValueOnce(
     new Promise(resolve => (answerFirstCheck = resolve)),
   );
-  fillField('Username', 'mira');
+  typeInto('Username', 'mira');
   await runTimers();
-  fillField('Username', 'mira_2');
+  typeInto('Username', 'mira_2');
   await runTimers();
 
   await act(async () => answerFirstCheck({ isAvailable: false }));
@@ -73,7 +70,7 @@ test.each([
 
 test('saves the normalized profile with the chosen emoji', async () => {
   const { callFunction } = renderSetup();
-  await userEvent.press(screen.getByRole('radio', { name: '🦉' }));
+  await pressByRole('radio', '🦉');
 
   await saveProfile(' @Mira_2 ', ' وقار  (Waqar) ');
 
@@ -86,7 +83,7 @@ test('saves the normalized profile with the chosen emoji', async () => {
 
 test('keeps the input when the username is taken between the check and the save', async () => {
   const { callFunction } = renderSetup();
-  fillField('Username', 'mira_2');
+  typeInto('Username', 'mira_2');
   await screen.findByText('@mira_2 is available');
   callFunction.mockRejectedValue({ reason: 'usernameTaken' });
 
@@ -98,7 +95,7 @@ test('keeps the input when the username is taken between the check and the save'
 
 test('asks before going back with unsaved input', async () => {
   renderSetup();
-  fillField('Display name', 'Mira');
+  typeInto('Display name', 'Mira');
 
   await pressButton('Back');
 

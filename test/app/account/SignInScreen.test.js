@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   linkWithCredential,
   sendPasswordResetEmail,
@@ -10,6 +10,7 @@ import {
 import { createFakeServices } from '../../../dev/fakes/createFakeServices.js';
 import SignInScreen from '../../../src/views/signIn/SignInScreen';
 import { createTestContext } from '../support/createTestContext';
+import { advanceTime, pressButton, typeInto } from '../support/interactions';
 import { renderScreen } from '../support/renderInApp';
 
 jest.mock('firebase/auth');
@@ -24,18 +25,14 @@ const renderAsGuest = () => {
   return renderScreen(SignInScreen, createTestContext({ services, callFunction }));
 };
 
-const fillField = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-
-const pressButton = async name => userEvent.press(await screen.findByRole('button', { name }));
-
 const submitCredentials = async (buttonName, email = EMAIL, password = 'correct horse') => {
-  fillField('Email', email);
-  fillField('Password', password);
+  typeInto('Email', email);
+  typeInto('Password', password);
   await pressButton(buttonName);
 };
 
 const requestCode = async () => {
-  fillField('Email', EMAIL);
+  typeInto('Email', EMAIL);
   await pressButton('Email me a code');
 };
 
@@ -87,7 +84,7 @@ test('does not replace the guest with a response that arrives after the timeout'
   const context = renderAsGuest();
   await submitCredentials('Sign in');
 
-  await act(() => jest.advanceTimersByTimeAsync(20000));
+  await advanceTime(20000);
 
   expect(screen.getByText(/taking too long/)).toBeOnTheScreen();
   expectGuestUnchanged(context);
@@ -98,7 +95,7 @@ test('asks before a code for an existing account replaces the guest', async () =
   const context = renderAsGuest();
   await requestCode();
 
-  fillField('6-digit code', '123456');
+  typeInto('6-digit code', '123456');
 
   expect(await screen.findByText('This address already has an account')).toBeOnTheScreen();
   expectGuestUnchanged(context);
@@ -120,7 +117,7 @@ test.each(['123 456', '١٢٣٤٥٦'])('submits the code %s as 123456', async te
   const { callFunction } = renderAsGuest();
   await requestCode();
 
-  await act(async () => fillField('6-digit code', text));
+  await act(async () => typeInto('6-digit code', text));
 
   expect(callFunction).toHaveBeenCalledWith('verifySignInCode', { email: EMAIL, code: '123456' });
 });
@@ -133,7 +130,7 @@ test.each([
   await requestCode();
   context.callFunction.mockRejectedValue({ reason });
 
-  fillField('6-digit code', '123456');
+  typeInto('6-digit code', '123456');
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   expectGuestUnchanged(context);
@@ -171,7 +168,7 @@ test('tells a guest who signs up with a used address that their chats will not m
 test('does not disclose that an address has no password to reset', async () => {
   sendPasswordResetEmail.mockRejectedValue({ code: 'auth/user-not-found' });
   renderAsGuest();
-  fillField('Email', EMAIL);
+  typeInto('Email', EMAIL);
   await pressButton('Forgot password?');
 
   await pressButton('Send link');

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes/createFakeServices.js';
 import { createFakeLayoutDirection } from '../../../dev/fakes/systemFakes.js';
@@ -14,6 +14,7 @@ import {
 } from '../../../src/redux/preferences/preferencesSlice';
 import LanguageRestartDialog from '../../../src/views/settings/LanguageRestartDialog';
 import { createTestContext } from '../support/createTestContext';
+import { pressButton } from '../support/interactions';
 import { renderInApp } from '../support/renderInApp';
 
 const createRightToLeftContext = () =>
@@ -80,7 +81,7 @@ test('offers a restart when Arabic is chosen on another device', async () => {
   context.store.dispatch(preferencesReceived({ language: 'ar' }));
   renderInApp(<LanguageRestartDialog />, context);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Restart' }));
+  await pressButton('Restart');
 
   await waitFor(() =>
     expect(context.services.layoutDirection.requestedDirections).toEqual(['rtl']),

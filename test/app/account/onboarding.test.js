@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { signInAnonymously } from 'firebase/auth';
 
 import { createFakeServices } from '../../../dev/fakes/createFakeServices.js';
@@ -6,6 +6,7 @@ import { reconnectFirestore } from '../../../src/firebase/subscriptions';
 import OnboardingScreen from '../../../src/views/onboarding/OnboardingScreen';
 import StartScreen from '../../../src/views/onboarding/StartScreen';
 import { createTestContext } from '../support/createTestContext';
+import { advanceTime, pressButton } from '../support/interactions';
 import { renderScreen } from '../support/renderInApp';
 
 jest.mock('firebase/auth');
@@ -16,10 +17,6 @@ const renderOnboarding = () =>
     OnboardingScreen,
     createTestContext({ user: null, services: createFakeServices({ firebase: {} }) }),
   );
-
-const pressButton = name => userEvent.press(screen.getByRole('button', { name }));
-
-const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 beforeEach(() => {
   signInAnonymously.mockReset().mockReturnValue(new Promise(() => {}));

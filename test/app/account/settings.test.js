@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes/createFakeServices.js';
 import { signOutOfAuth } from '../../../src/firebase/auth';
@@ -10,11 +10,10 @@ import PrivacyScreen from '../../../src/views/settings/PrivacyScreen';
 import SettingsScreen from '../../../src/views/settings/SettingsScreen';
 import { createTestContext } from '../support/createTestContext';
 import { ANA } from '../support/exampleData';
+import { pressButton, pressByRole, typeInto } from '../support/interactions';
 import { renderScreen } from '../support/renderInApp';
 
 jest.mock('../../../src/firebase/auth');
-
-const pressButton = name => userEvent.press(screen.getByRole('button', { name }));
 
 beforeEach(() => {
   signOutOfAuth.mockClear();
@@ -54,7 +53,7 @@ test('does not allow deletion with another username', async () => {
   renderScreen(SettingsScreen, createTestContext());
   await pressButton(/Delete my data/);
 
-  fireEvent.changeText(await screen.findByLabelText('Username'), 'mira');
+  typeInto('Username', 'mira');
 
   expect(screen.getByRole('button', { name: 'Delete everything' })).toBeDisabled();
 });
@@ -63,7 +62,7 @@ test('stays signed in and shows the cause when the deletion fails', async () => 
   const callFunction = jest.fn().mockRejectedValue({ reason: 'unreachable' });
   renderScreen(SettingsScreen, createTestContext({ callFunction }));
   await pressButton(/Delete my data/);
-  fireEvent.changeText(await screen.findByLabelText('Username'), ' @Mira_2 ');
+  typeInto('Username', ' @Mira_2 ');
 
   await pressButton('Delete everything');
 
@@ -77,7 +76,7 @@ test('asks for the permission when notifications are turned on', async () => {
   context.store.dispatch(permissionsChecked({ permissionStatus: 'notAsked' }));
   renderScreen(SettingsScreen, context);
 
-  await userEvent.press(screen.getByRole('switch', { name: /Notifications/ }));
+  await pressByRole('switch', /Notifications/);
 
   expect(context.services.permissions.requestedNames).toEqual(['notifications']);
 });

@@ -1,11 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { saveTypingIndicator } from '../../../src/firebase/typingIndicators';
 import { replyChosen, unlockTimeChosen } from '../../../src/redux/drafts/draftsSlice';
 import { messagesReceived } from '../../../src/redux/messages/messagesSlice';
 import { MINUTE_MS } from '../../../src/time/durations';
 import { createMessage } from '../support/exampleData';
-import { pressButton } from '../support/pressButton';
+import { advanceTime, pressButton, pressByRole, typeInto } from '../support/interactions';
 import { CONVERSATION_ID as conversationId, renderComposer } from './support/renderComposer';
 
 jest.mock('../../../src/firebase/typingIndicators');
@@ -13,7 +13,7 @@ jest.mock('../../../src/redux/messages/messageThunks', () => ({
   watchMessage: () => () => () => {},
 }));
 
-const typeText = text => fireEvent.changeText(screen.getByLabelText('Message'), text);
+const typeText = text => typeInto('Message', text);
 
 test('Send queues the text for an hour and empties the field', async () => {
   const { getOutboxItems } = await renderComposer();
@@ -66,7 +66,7 @@ test('the lock chip shows the time chosen in the picker', async () => {
   await renderComposer();
   await pressButton(/Locks for 1 h/);
 
-  fireEvent.press(screen.getByRole('radio', { name: '12 h' }));
+  await pressByRole('radio', '12 h');
   await pressButton('Set lock time');
 
   expect(screen.getByRole('button', { name: /Locks for 12 h/ })).toBeOnTheScreen();
@@ -76,7 +76,7 @@ test('Send asks for a new time once the exact time is less than 5 minutes away',
   const { dispatch, getOutboxItems } = await renderComposer();
   await dispatch(unlockTimeChosen({ conversationId, unlockAt: Date.now() + 6 * MINUTE_MS }));
   typeText('2–1');
-  await act(() => jest.advanceTimersByTimeAsync(2 * MINUTE_MS));
+  await advanceTime(2 * MINUTE_MS);
 
   await pressButton('Send');
 

@@ -8,7 +8,7 @@ import {
 import OutboxBubble from '../../../src/views/composer/OutboxBubble';
 import { createTestContext } from '../support/createTestContext';
 import { createDirectConversation } from '../support/exampleData';
-import { pressButton } from '../support/pressButton';
+import { pressButton } from '../support/interactions';
 import { renderInApp } from '../support/renderInApp';
 import { CONVERSATION_ID } from './support/renderComposer';
 

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeLayoutDirection } from '../../../dev/fakes/systemFakes.js';
 import { appStateChanged } from '../../../src/redux/connection/connectionSlice';
 import { SECOND_MS } from '../../../src/time/durations';
-import { pressButton } from '../support/pressButton';
+import { pressButton } from '../support/interactions';
 import { renderComposer } from './support/renderComposer';
 
 const RECORD = 'Record a voice message';

@@ -3,14 +3,12 @@ import { act, screen } from '@testing-library/react-native';
 import { networkChanged } from '../../../src/redux/connection/connectionSlice';
 import { SEARCH_DEBOUNCE_MS } from '../../../src/views/friends/useUserSearch';
 import { ANA, createFriendship, MIRA, YUSUF } from '../support/exampleData';
-import { createRefusingCaller, pressButton, typeInto } from '../support/interactions';
+import { advanceTime, createRefusingCaller, pressButton, typeInto } from '../support/interactions';
 import { renderSocialScreen } from '../support/renderSocialScreen';
-
-const passDebounceInterval = () => act(() => jest.advanceTimersByTimeAsync(SEARCH_DEBOUNCE_MS));
 
 const searchFor = text => {
   typeInto('Search by username', text);
-  return passDebounceInterval();
+  return advanceTime(SEARCH_DEBOUNCE_MS);
 };
 
 const createCallerFinding = (...users) => jest.fn().mockResolvedValue({ users });
@@ -85,7 +83,7 @@ test('retries a failed search', async () => {
   callFunction.mockResolvedValue({ users: [ANA] });
 
   await pressButton('Try again');
-  await passDebounceInterval();
+  await advanceTime(SEARCH_DEBOUNCE_MS);
 
   expect(screen.getByText('Ana')).toBeOnTheScreen();
 });
@@ -97,7 +95,7 @@ test('runs an offline search on reconnection', async () => {
   await searchFor('ana');
 
   act(() => store.dispatch(networkChanged(true)));
-  await passDebounceInterval();
+  await advanceTime(SEARCH_DEBOUNCE_MS);
 
   expect(callFunction).toHaveBeenCalledTimes(1);
   expect(screen.getByText('Ana')).toBeOnTheScreen();

@@ -31,13 +31,20 @@ test('shows the stored username, not the one in the link', async () => {
   expect(await screen.findByText('@ana_m')).toBeOnTheScreen();
 });
 
-test('keeps a link until onboarding has finished', async () => {
+test('opens no profile during onboarding', async () => {
   const receiveUrl = renderHandler({ isReady: false });
 
   await receiveUrl(buildProfileLink(ANA));
+
   expect(screen.queryByText('@ana_m')).not.toBeOnTheScreen();
+});
+
+test('opens a link that arrived during onboarding once that has finished', async () => {
+  const receiveUrl = renderHandler({ isReady: false });
+  await receiveUrl(buildProfileLink(ANA));
 
   screen.rerender(<ProfileLinkHandler isReady />);
+
   expect(await screen.findByText('@ana_m')).toBeOnTheScreen();
 });
 

@@ -5,7 +5,7 @@ import { PROFILE_TIMEOUT_MS } from '../../../src/views/friends/ProfileLoadingSta
 import ProfileSheet from '../../../src/views/friends/ProfileSheet';
 import { createTestContext } from '../support/createTestContext';
 import { ANA, createFriendship, MIRA } from '../support/exampleData';
-import { createRefusingCaller, pressButton } from '../support/interactions';
+import { advanceTime, createRefusingCaller, pressButton } from '../support/interactions';
 import { renderInApp } from '../support/renderInApp';
 
 jest.mock('../../../src/firebase/profiles', () => ({ subscribeToProfile: () => () => {} }));
@@ -61,17 +61,24 @@ test('offers no friend action for the signed-in user', async () => {
   expect(listActionNames()).toEqual([]);
 });
 
-test.each([
-  ['Unfriend', 'removeFriend'],
-  ['Block', 'blockUser'],
-])('%s calls %s only after a confirmation', async (actionName, expectedCallable) => {
+test.each(['Unfriend', 'Block'])('%s asks for a confirmation', async actionName => {
   const { callFunction } = await renderSheet(ANA.id, FRIENDS_WITH_ANA);
 
   await pressButton(actionName);
+
   expect(screen.getByText(`${actionName} Ana?`)).toBeOnTheScreen();
   expect(callFunction).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['Unfriend', 'removeFriend'],
+  ['Block', 'blockUser'],
+])('confirming %s calls %s', async (actionName, expectedCallable) => {
+  const { callFunction } = await renderSheet(ANA.id, FRIENDS_WITH_ANA);
+  await pressButton(actionName);
 
   await pressButton(actionName);
+
   expect(callFunction).toHaveBeenCalledWith(expectedCallable, { userId: ANA.id });
 });
 
@@ -103,7 +110,7 @@ test('explains that an unknown profile needs a connection', async () => {
 test('offers a retry when the profile does not load within the timeout', async () => {
   await renderSheet('unknown');
 
-  await act(() => jest.advanceTimersByTimeAsync(PROFILE_TIMEOUT_MS));
+  await advanceTime(PROFILE_TIMEOUT_MS);
 
   expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });

@@ -1,10 +1,11 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { appStateChanged } from '../../../src/redux/connection/connectionSlice';
 import { watchNotificationPermission } from '../../../src/redux/notifications/notificationPermission';
 import NotificationNotice from '../../../src/views/notifications/NotificationNotice';
 import { createTestContext } from '../support/createTestContext';
 import { createDirectConversation } from '../support/exampleData';
+import { pressButton } from '../support/interactions';
 import { renderInApp } from '../support/renderInApp';
 
 const WARNING = 'Notifications are off, so unlock alerts won’t arrive.';
@@ -34,7 +35,7 @@ test('a user with a chat is prompted', async () => {
 test('the warning for a blocked permission opens the OS settings', async () => {
   const { permissions } = await startWithStatus('blocked');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Turn on' }));
+  await pressButton('Turn on');
 
   expect(permissions.openSettingsCount).toBe(1);
 });

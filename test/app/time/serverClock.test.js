@@ -7,7 +7,7 @@ const SERVER_TIME_MS = Date.parse('2027-01-10T12:00:00Z');
 beforeEach(() => jest.setSystemTime(SERVER_TIME_MS - DAY_MS));
 
 describe('server clock', () => {
-  test('places the server time at the midpoint of the round trip', () => {
+  test('adds half of the round trip to the server time', () => {
     const clock = createServerClock();
 
     clock.addSample(SERVER_TIME_MS, 200);
