@@ -8,7 +8,6 @@ import { AppContext } from './AppContext';
 import NavigationProvider from './navigation/NavigationProvider';
 import OverlayHost from './views/components/OverlayHost';
 import ThemeProvider from './views/components/ThemeProvider';
-import ToastProvider from './views/components/ToastProvider';
 
 const AppProviders = ({ context, children }) => (
   <AppContext.Provider value={context}>
@@ -18,9 +17,7 @@ const AppProviders = ({ context, children }) => (
           <SafeAreaProvider>
             <ThemeProvider>
               <NavigationProvider>
-                <ToastProvider>
-                  <OverlayHost>{children}</OverlayHost>
-                </ToastProvider>
+                <OverlayHost>{children}</OverlayHost>
               </NavigationProvider>
             </ThemeProvider>
           </SafeAreaProvider>

@@ -4,6 +4,7 @@ const sharedColors = {
   brand: '#C5432A',
   onBrand: '#FFFFFF',
   onHeader: '#FFFFFF',
+  headerDivider: 'rgba(0, 0, 0, 0.2)',
   onOutgoingBubble: '#FFFFFF',
   onLockedBubble: '#FFFFFF',
   onLockedBubbleVariant: '#CDBAB6',
@@ -87,6 +88,9 @@ export const typography = {
   label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
   caption: { fontSize: 12, lineHeight: 16 },
 };
+
+/** Content scales to 200%. Bars and marks that do not scroll stop earlier, to leave it room. */
+export const MAX_BAR_FONT_SCALE = 1.4;
 
 export const MIN_TOUCH_TARGET = 44;
 

@@ -1,19 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import {
-  markConversationRead,
-  setConversationMuted,
-} from '../../redux/conversations/conversationSettingsThunks';
+import { markConversationRead } from '../../redux/conversations/conversationSettingsThunks';
 import { selectConversationById } from '../../redux/conversations/conversationsSlice';
 import ActionSheet from '../components/ActionSheet';
 import useConversationIdentity from '../hooks/useConversationIdentity';
+import useMuteAction from '../hooks/useMuteAction';
 
-const ChatMenu = ({ conversationId, unreadCount, isMuted, isOpen, onClose }) => {
+const ChatMenu = ({ conversationId, unreadCount, isOpen, onClose }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const conversation = useSelector(state => selectConversationById(state, conversationId));
   const { name } = useConversationIdentity(conversation);
+  const muteAction = useMuteAction(conversationId);
 
   return (
     <ActionSheet
@@ -26,11 +25,7 @@ const ChatMenu = ({ conversationId, unreadCount, isMuted, isOpen, onClose }) => 
           label: t('chats.markAsRead'),
           onPress: () => dispatch(markConversationRead(conversationId)),
         },
-        {
-          icon: isMuted ? 'bell-outline' : 'bell-off-outline',
-          label: t(isMuted ? 'common.unmute' : 'common.mute'),
-          onPress: () => dispatch(setConversationMuted(conversationId, !isMuted)),
-        },
+        muteAction,
       ]}
     />
   );

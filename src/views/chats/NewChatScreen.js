@@ -8,7 +8,6 @@ import { getPairId } from '../../../functions/shared/ids.js';
 import { selectFriendIds, selectFriendshipsCollection } from '../../redux/friends/friendshipsSlice';
 import { selectUserId } from '../../redux/session/sessionSlice';
 import Card from '../components/Card';
-import EmptyState from '../components/EmptyState';
 import Header from '../components/Header';
 import MenuRow from '../components/MenuRow';
 import OfflineNotice from '../components/OfflineNotice';
@@ -17,6 +16,7 @@ import SearchField from '../components/SearchField';
 import SectionHeader from '../components/SectionHeader';
 import SyncedContent from '../components/SyncedContent';
 import UserRow from '../components/UserRow';
+import AddFriendPrompt from '../friends/AddFriendPrompt';
 import useOpenConversation from '../hooks/useOpenConversation';
 import useSortedUserIds from '../hooks/useSortedUserIds';
 
@@ -45,26 +45,14 @@ const Shortcuts = () => {
 
 const FriendList = () => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const openConversation = useOpenConversation();
   const userId = useSelector(selectUserId);
   const friendIds = useSelector(selectFriendIds);
   const [filterText, setFilterText] = useState('');
   const matchingIds = useSortedUserIds(friendIds, filterText);
-  const addFriendAction = {
-    label: t('chats.addFriend'),
-    icon: 'account-plus-outline',
-    onPress: () => navigation.navigate('AddFriend'),
-  };
 
   if (friendIds.length === 0) {
-    return (
-      <EmptyState
-        icon="account-multiple-outline"
-        title={t('chats.noFriends')}
-        action={addFriendAction}
-      />
-    );
+    return <AddFriendPrompt icon="account-multiple-outline" title={t('chats.noFriends')} />;
   }
   return (
     <>
@@ -75,11 +63,7 @@ const FriendList = () => {
         style={styles.search}
       />
       {matchingIds.length === 0 ? (
-        <EmptyState
-          icon="account-search-outline"
-          title={t('chats.noMatches')}
-          action={addFriendAction}
-        />
+        <AddFriendPrompt icon="account-search-outline" title={t('chats.noMatches')} />
       ) : (
         <FlatList
           data={matchingIds}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
+import { MAX_BAR_FONT_SCALE } from '../../assets/theme';
 import Text from './Text';
 
 const MAX_DISPLAYED_COUNT = 99;
@@ -17,7 +18,7 @@ const Badge = ({ count, isMuted, style }) => {
       <Text
         variant="caption"
         color={isMuted ? 'surface' : 'onPrimary'}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.count}>
         {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
       </Text>

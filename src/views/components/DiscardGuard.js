@@ -1,22 +1,17 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import useInterceptBack from '../hooks/useInterceptBack';
 import ConfirmDialog from './ConfirmDialog';
 
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
-
-/** Asks before the user goes back from a screen that `hasChanges`. Other navigation proceeds. */
+/** Asks before the user goes back from a screen that `hasChanges`. */
 const DiscardGuard = ({ hasChanges }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState(null);
 
-  usePreventRemove(hasChanges, ({ data: { action } }) =>
-    BACK_ACTION_TYPES.includes(action.type)
-      ? setPendingAction(action)
-      : navigation.dispatch(action),
-  );
+  useInterceptBack(hasChanges, setPendingAction);
 
   return (
     <ConfirmDialog

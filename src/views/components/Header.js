@@ -4,22 +4,28 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_BAR_FONT_SCALE } from '../../assets/theme';
 import IconButton from './IconButton';
 import Text from './Text';
 
 /**
  * The colored bar of a screen. `children` replace the title, and `action` is
- * `{ icon, label, onPress }`.
+ * `{ icon, label, onPress }`. `hasDivider` separates it from scrolling content of its own color.
  */
-const Header = ({ title, hasBackButton, onBack, action, color = 'header', children }) => {
+const Header = ({ title, hasBackButton, onBack, action, hasDivider, children }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
 
   return (
-    <View style={{ backgroundColor: colors[color], paddingTop: insets.top }}>
-      <View style={[styles.bar, !hasBackButton && styles.barWithoutBackButton]}>
+    <View style={{ backgroundColor: colors.header, paddingTop: insets.top }}>
+      <View
+        style={[
+          styles.bar,
+          !hasBackButton && styles.barWithoutBackButton,
+          hasDivider && [styles.divider, { borderColor: colors.headerDivider }],
+        ]}>
         {hasBackButton && (
           <IconButton
             icon="arrow-left"
@@ -35,7 +41,7 @@ const Header = ({ title, hasBackButton, onBack, action, color = 'header', childr
               variant={hasBackButton ? 'heading' : 'title'}
               color="onHeader"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.4}>
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {title}
             </Text>
           )}
@@ -49,6 +55,7 @@ const Header = ({ title, hasBackButton, onBack, action, color = 'header', childr
 const styles = StyleSheet.create({
   bar: { minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 6 },
   barWithoutBackButton: { paddingStart: 16 },
+  divider: { borderBottomWidth: 1 },
   title: { flex: 1 },
 });
 

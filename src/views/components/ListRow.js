@@ -25,7 +25,7 @@ const ListRow = ({ avatar, title, subtitle, accessory, actions, ...pressProps })
             {title}
           </Text>
           {typeof subtitle === 'string' ? (
-            <Text variant="secondary" color="onSurfaceVariant" numberOfLines={1}>
+            <Text variant="secondary" color="onSurfaceVariant" numberOfLines={1} isUserText>
               {subtitle}
             </Text>
           ) : (

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { MIN_TOUCH_TARGET } from '../../assets/theme';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_TARGET } from '../../assets/theme';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -19,12 +19,16 @@ const Notice = ({ icon, text, action, tone = 'accent', style }) => {
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }, style]}>
       <Icon name={icon} size={22} color={content} />
-      <Text variant="secondary" color={content} style={styles.text}>
+      <Text
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        variant="secondary"
+        color={content}
+        style={styles.text}>
         {text}
       </Text>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="label" color={content}>
+          <Text maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} variant="label" color={content}>
             {action.label}
           </Text>
         </Touchable>

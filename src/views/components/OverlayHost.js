@@ -2,6 +2,8 @@ import { createContext, useContext, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
+import ToastProvider from './ToastProvider';
+
 const OverlayCountContext = createContext(null);
 
 /** Hides the screens from screen readers while `isOpen` is true. */
@@ -17,17 +19,19 @@ export const useModalAccessibility = isOpen => {
   }, [isOpen, setOverlayCount]);
 };
 
-/** Renders sheets and dialogs above `children`. */
+/** Renders sheets, dialogs and toasts above `children`. */
 const OverlayHost = ({ children }) => {
   const [overlayCount, setOverlayCount] = useState(0);
 
   return (
     <OverlayCountContext.Provider value={setOverlayCount}>
-      <Portal.Host>
-        <View aria-hidden={overlayCount > 0} collapsable={false} style={styles.screens}>
-          {children}
-        </View>
-      </Portal.Host>
+      <ToastProvider isAtTop={overlayCount > 0}>
+        <Portal.Host>
+          <View aria-hidden={overlayCount > 0} collapsable={false} style={styles.screens}>
+            {children}
+          </View>
+        </Portal.Host>
+      </ToastProvider>
     </OverlayCountContext.Provider>
   );
 };

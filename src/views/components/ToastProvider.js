@@ -1,6 +1,7 @@
 import { createContext, useCallback, useContext, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import useAnnouncement from '../hooks/useAnnouncement';
 import useErrorText from '../hooks/useErrorText';
@@ -11,7 +12,7 @@ const TOAST_DURATION_MS = 4000;
 
 const ToastContext = createContext(null);
 
-/** Returns a function that shows a short text above the bottom of the screen. */
+/** Returns a function that shows a short text for a few seconds. */
 export const useShowToast = () => useContext(ToastContext);
 
 /** Returns a function that shows the translated reason of an error as a toast. */
@@ -21,7 +22,9 @@ export const useShowError = () => {
   return useCallback(error => showToast(getErrorText(error)), [getErrorText, showToast]);
 };
 
-const ToastProvider = ({ children }) => {
+/** `isAtTop` keeps toasts clear of an open sheet or dialog. */
+const ToastProvider = ({ isAtTop, children }) => {
+  const insets = useSafeAreaInsets();
   const [toast, setToast] = useState({ id: 0, text: '', isVisible: false });
   useAnnouncement(toast.isVisible && toast.text);
 
@@ -39,7 +42,7 @@ const ToastProvider = ({ children }) => {
           visible={toast.isVisible}
           duration={TOAST_DURATION_MS}
           onDismiss={() => setToast(current => ({ ...current, isVisible: false }))}
-          wrapperStyle={styles.wrapper}
+          wrapperStyle={[styles.wrapper, isAtTop && { top: insets.top }]}
           style={styles.toast}>
           <Text role="alert" variant="secondary" color="inverseOnSurface">
             {toast.text}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { MIN_TOUCH_TARGET } from '../../assets/theme';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_TARGET } from '../../assets/theme';
 import { getLockErrorReason } from '../../time/lockRange';
 import Icon from '../components/Icon';
 import Text from '../components/Text';
@@ -25,7 +25,11 @@ const LockChip = ({ lock, onPress }) => {
       style={styles.target}>
       <View style={[styles.chip, { backgroundColor }]}>
         <Icon name={isOutOfRange ? 'clock-alert-outline' : 'lock-clock'} size={16} color={color} />
-        <Text variant="label" color={color} style={styles.label}>
+        <Text
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          variant="label"
+          color={color}
+          style={styles.label}>
           {isOutOfRange ? t('composer.lock.tooSoon') : lockText}
         </Text>
         <Icon name="chevron-down" size={18} color={color} />

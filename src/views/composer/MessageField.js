@@ -55,7 +55,11 @@ const MessageField = ({ conversationId, isCovered }) => {
         tabIndex={isCovered ? -1 : 0}
         value={text}
         onChangeText={handleChangeText}
-        style={[styles.input, direction === 'rtl' ? styles.rightToLeft : styles.leftToRight]}
+        style={[
+          styles.input,
+          attachment && styles.inputWithoutButton,
+          direction === 'rtl' ? styles.rightToLeft : styles.leftToRight,
+        ]}
       />
       {!attachment && !isCovered && <PhotoButton conversationId={conversationId} />}
     </View>
@@ -79,6 +83,7 @@ const styles = StyleSheet.create({
     paddingBottom: PADDING,
     lineHeight: typography.body.lineHeight,
   },
+  inputWithoutButton: { marginEnd: 10 },
   leftToRight: { textAlign: 'left' },
   rightToLeft: { textAlign: 'right' },
 });

@@ -4,7 +4,7 @@ import { Animated, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { MAX_VOICE_DURATION_SEC, MAX_WAVEFORM_LEVEL } from '../../../functions/shared/limits.js';
-import { MIN_TOUCH_TARGET } from '../../assets/theme';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_TARGET } from '../../assets/theme';
 import { SECOND_MS } from '../../time/durations';
 import Icon from '../components/Icon';
 import IconButton from '../components/IconButton';
@@ -56,6 +56,7 @@ const SlideHint = ({ slideOffset }) => {
         color="onPrimaryContainer"
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.hintText}>
         {t('composer.voice.slideToCancel')}
       </Text>
@@ -75,7 +76,12 @@ const RecordingBar = ({ recorder: { mode, progress, slideOffset, cancel } }) => 
     <View
       style={[StyleSheet.absoluteFill, styles.bar, { backgroundColor: colors.primaryContainer }]}>
       <BlinkingDot />
-      <Text role="timer" variant="button" color="onPrimaryContainer" style={styles.timer}>
+      <Text
+        role="timer"
+        variant="button"
+        color="onPrimaryContainer"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.timer}>
         {progress.elapsedMs < WARNING_ELAPSED_MS
           ? elapsed
           : t('media.position', {

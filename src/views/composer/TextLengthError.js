@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { MAX_BAR_FONT_SCALE } from '../../assets/theme';
 import { getExcessLength, selectDraftOrEmpty } from '../../redux/drafts/draftsSlice';
 import Text from '../components/Text';
 
@@ -13,10 +14,19 @@ const TextLengthError = ({ conversationId }) => {
 
   return (
     <View style={styles.row}>
-      <Text role="alert" variant="caption" color="error" style={styles.reason}>
+      <Text
+        role="alert"
+        variant="caption"
+        color="error"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.reason}>
         {t('errors.textTooLong')}
       </Text>
-      <Text variant="caption" color="error" style={styles.count}>
+      <Text
+        variant="caption"
+        color="error"
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.count}>
         {t('composer.excessLength', { value: excessLength })}
       </Text>
     </View>

@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
-import { MIN_TOUCH_TARGET } from '../../assets/theme';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_TARGET } from '../../assets/theme';
 import { selectIsConversationMuted } from '../../redux/conversations/conversationSettingsSlice';
-import { setConversationMuted } from '../../redux/conversations/conversationSettingsThunks';
 import { formatUsername } from '../../text/bidi';
 import ActionSheet from '../components/ActionSheet';
 import Avatar from '../components/Avatar';
@@ -16,17 +15,23 @@ import Text from '../components/Text';
 import Touchable from '../components/Touchable';
 import useConversationIdentity from '../hooks/useConversationIdentity';
 import useLayoutDirection from '../hooks/useLayoutDirection';
+import useMuteAction from '../hooks/useMuteAction';
 
-const LINE_PROPS = { color: 'onHeader', numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
+const LINE_PROPS = {
+  color: 'onHeader',
+  numberOfLines: 1,
+  isUserText: true,
+  maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
+};
 
 const ConversationHeader = ({ conversation, openSheet }) => {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const navigation = useNavigation();
   const direction = useLayoutDirection();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { name, avatar, otherUserId, otherProfile } = useConversationIdentity(conversation);
   const isMuted = useSelector(state => selectIsConversationMuted(state, conversation.id));
+  const muteAction = useMuteAction(conversation.id);
   const isGroup = conversation.type === 'group';
 
   const subtitle = isGroup
@@ -47,11 +52,7 @@ const ConversationHeader = ({ conversation, openSheet }) => {
 
   const actions = [
     detailsAction,
-    {
-      icon: isMuted ? 'bell-outline' : 'bell-off-outline',
-      label: t(isMuted ? 'common.unmute' : 'common.mute'),
-      onPress: () => dispatch(setConversationMuted(conversation.id, !isMuted)),
-    },
+    muteAction,
     otherProfile?.username && {
       icon: 'flag-outline',
       label: t('conversation.actions.report'),
@@ -63,6 +64,7 @@ const ConversationHeader = ({ conversation, openSheet }) => {
   return (
     <Header
       hasBackButton
+      hasDivider
       action={{
         icon: 'dots-vertical',
         label: t('conversation.menu.label'),
@@ -74,7 +76,7 @@ const ConversationHeader = ({ conversation, openSheet }) => {
         style={styles.identity}>
         <Avatar size={40} {...avatar} />
         <View style={styles.lines}>
-          <Text variant="rowTitle" isUserText {...LINE_PROPS}>
+          <Text variant="rowTitle" {...LINE_PROPS}>
             {name}
           </Text>
           {subtitle && (

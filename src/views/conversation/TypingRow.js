@@ -6,6 +6,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { TYPING_INDICATOR_LIFETIME_MS } from '../../../functions/shared/limits.js';
 import { useAppContext } from '../../AppContext';
+import { MAX_BAR_FONT_SCALE } from '../../assets/theme';
 import { selectBlocksByUserId } from '../../redux/friends/blocksSlice';
 import { selectUserId } from '../../redux/session/sessionSlice';
 import { selectTypingIndicators } from '../../redux/typing/typingSlice';
@@ -17,6 +18,9 @@ import useMemberName from './useMemberName';
 export const TYPING_ROW_HEIGHT = 24;
 
 const getExpiryTime = ({ updatedAt }) => updatedAt + TYPING_INDICATOR_LIFETIME_MS;
+
+// A full name could push the verb out of the row.
+const getFirstName = name => name.split(/\s/)[0];
 
 const useTypingUserIds = conversationId => {
   const dispatch = useDispatch();
@@ -39,8 +43,8 @@ const TypingRow = ({ conversationId }) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const userIds = useTypingUserIds(conversationId);
-  const name = useMemberName(userIds[0]);
-  const otherName = useMemberName(userIds[1]);
+  const name = getFirstName(useMemberName(userIds[0]));
+  const otherName = getFirstName(useMemberName(userIds[1]));
 
   const getText = () => {
     switch (userIds.length) {
@@ -58,7 +62,7 @@ const TypingRow = ({ conversationId }) => {
   }
   return (
     <Text
-      maxFontSizeMultiplier={1.4}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       variant="caption"
       color="onSurfaceVariant"
       numberOfLines={1}

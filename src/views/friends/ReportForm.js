@@ -7,29 +7,13 @@ import { REPORT_CATEGORIES } from '../../../functions/shared/schemas/reports.js'
 import { validateInput } from '../../../functions/shared/validateInput.js';
 import Button from '../components/Button';
 import FormMessage from '../components/FormMessage';
-import Icon from '../components/Icon';
-import MenuRow from '../components/MenuRow';
+import RadioRow from '../components/RadioRow';
 import Text from '../components/Text';
 import TextField from '../components/TextField';
 import useErrorText from '../hooks/useErrorText';
 import useSubmission from '../hooks/useSubmission';
 
 const EMPTY_VALUES = { category: null, comment: '' };
-
-const CategoryRow = ({ isChecked, ...props }) => (
-  <MenuRow
-    role="radio"
-    aria-checked={isChecked}
-    accessory={
-      isChecked ? (
-        <Icon name="radiobox-marked" color="primary" />
-      ) : (
-        <Icon name="radiobox-blank" color="outline" />
-      )
-    }
-    {...props}
-  />
-);
 
 const ReportForm = ({ description, initialValues = EMPTY_VALUES, onChange, onSubmit }) => {
   const { t } = useTranslation();
@@ -51,7 +35,7 @@ const ReportForm = ({ description, initialValues = EMPTY_VALUES, onChange, onSub
       </Text>
       <View role="radiogroup" aria-label={t('friends.report.reason')}>
         {REPORT_CATEGORIES.map(category => (
-          <CategoryRow
+          <RadioRow
             key={category}
             label={t(`friends.report.categories.${category}`)}
             isChecked={category === values.category}

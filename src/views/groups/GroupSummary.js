@@ -4,16 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { selectIsConversationMuted } from '../../redux/conversations/conversationSettingsSlice';
-import { setConversationMuted } from '../../redux/conversations/conversationSettingsThunks';
 import { leaveGroup } from '../../redux/groups/groupThunks';
 import { selectUserId } from '../../redux/session/sessionSlice';
 import Card from '../components/Card';
 import ConfirmDialog from '../components/ConfirmDialog';
 import MenuRow from '../components/MenuRow';
-import { useShowError } from '../components/ToastProvider';
 import IdentityHeader from '../friends/IdentityHeader';
 import useConversationIdentity from '../hooks/useConversationIdentity';
+import useMuteAction from '../hooks/useMuteAction';
 import RenameGroupDialog from './RenameGroupDialog';
 
 const getLeavingRole = ({ memberIds }, isAdmin) => {
@@ -28,17 +26,11 @@ const GroupSummary = ({ group }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const showError = useShowError();
   const { name, avatar } = useConversationIdentity(group);
   const isAdmin = useSelector(selectUserId) === group.adminId;
-  const isMuted = useSelector(state => selectIsConversationMuted(state, group.id));
+  const muteAction = useMuteAction(group.id);
   const [dialogName, setDialogName] = useState(null);
   const closeDialog = () => setDialogName(null);
-
-  // The write stays pending while offline, so the row does not wait for it.
-  const toggleMuted = () => {
-    dispatch(setConversationMuted(group.id, !isMuted)).catch(showError);
-  };
 
   const leave = async () => {
     await dispatch(leaveGroup(group.id));
@@ -69,11 +61,7 @@ const GroupSummary = ({ group }) => {
             />
           </>
         )}
-        <MenuRow
-          icon={isMuted ? 'bell-off-outline' : 'bell-outline'}
-          label={t(isMuted ? 'common.unmute' : 'common.mute')}
-          onPress={toggleMuted}
-        />
+        <MenuRow {...muteAction} />
         <MenuRow
           icon="exit-to-app"
           label={t('groups.leave.label')}

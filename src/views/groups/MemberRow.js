@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { MAX_BAR_FONT_SCALE } from '../../assets/theme';
 import Card from '../components/Card';
 import IconButton from '../components/IconButton';
 import Text from '../components/Text';
@@ -13,7 +14,7 @@ const MemberRow = ({ userId, isSelf, isAdmin, isRemovable, onPress, onRemove }) 
 
   const adminMark = (
     <Card color="primaryContainer" style={styles.adminMark}>
-      <Text variant="label" color="onPrimaryContainer" maxFontSizeMultiplier={1.4}>
+      <Text variant="label" color="onPrimaryContainer" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {t('groups.info.admin')}
       </Text>
     </Card>

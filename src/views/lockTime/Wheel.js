@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
+import { MAX_BAR_FONT_SCALE } from '../../assets/theme';
 import Text from '../components/Text';
 import { getAdjustableProps } from '../components/getAdjustableProps';
 import useWheelScroll, { ROW_HEIGHT } from './useWheelScroll';
@@ -17,6 +18,7 @@ const WheelRow = memo(({ label, valueMs, isCentered, isDisabled, onChange }) => 
     <Text
       numberOfLines={1}
       adjustsFontSizeToFit
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       color={isCentered ? 'onPrimaryContainer' : 'onSurfaceVariant'}
       style={[styles.label, isCentered && styles.centered, isDisabled && styles.disabled]}>
       {label}

@@ -10,6 +10,7 @@ import Spinner from '../components/Spinner';
 import Text from '../components/Text';
 import Touchable from '../components/Touchable';
 import { getBubbleColors } from '../conversation/bubbles/getBubbleColors';
+import useLayoutDirection from '../hooks/useLayoutDirection';
 import useTimeFormatter from '../hooks/useTimeFormatter';
 import SeekBar from './SeekBar';
 import useVoicePlayback from './useVoicePlayback';
@@ -24,6 +25,8 @@ const VoicePlayer = ({ loadUri, durationSec, waveform, isOwn, footer, ...buttonP
   const { formatElapsed } = useTimeFormatter();
   const { status, toggle, seek, ...playback } = useVoicePlayback(loadUri);
   const { accent, secondaryText } = getBubbleColors({ isOwn, isLocked: false });
+  // The controls are never mirrored, so the caption stays on the right, clear of the button.
+  const captionAlignment = useLayoutDirection() === 'rtl' ? 'flex-start' : 'flex-end';
   const iconColor = isOwn ? 'outgoingBubble' : 'onPrimary';
   const isActive = status === 'playing' || status === 'loading';
 
@@ -55,7 +58,7 @@ const VoicePlayer = ({ loadUri, durationSec, waveform, isOwn, footer, ...buttonP
           onSeek={seek}
         />
       </LeftToRightRow>
-      <View style={styles.caption}>
+      <View style={[styles.caption, { justifyContent: captionAlignment }]}>
         <Text variant="caption" color={secondaryText} style={styles.time}>
           {status === 'stopped' && positionMs === 0 ? duration : position}
         </Text>
@@ -73,7 +76,7 @@ const VoicePlayer = ({ loadUri, durationSec, waveform, isOwn, footer, ...buttonP
 const styles = StyleSheet.create({
   controls: { alignItems: 'center', gap: 10 },
   button: roundButtonStyle,
-  caption: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 4 },
+  caption: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
   time: { fontVariant: ['tabular-nums'] },
 });
 

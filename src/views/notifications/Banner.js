@@ -34,7 +34,7 @@ const Banner = ({ title, description, type }) => {
         <Text variant="button" color="onLockedBubble" numberOfLines={1} isUserText>
           {title}
         </Text>
-        <Text variant="secondary" color="onLockedBubbleVariant" numberOfLines={2}>
+        <Text variant="secondary" color="onLockedBubbleVariant" numberOfLines={3}>
           {description}
         </Text>
       </View>

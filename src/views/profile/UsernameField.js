@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { ERROR_REASONS } from '../../../functions/shared/errorReasons.js';
 import { formatUsername } from '../../text/bidi';
 import Icon from '../components/Icon';
-import Spinner from '../components/Spinner';
 import IdentifierField from '../components/IdentifierField';
+import Spinner from '../components/Spinner';
 import useErrorText from '../hooks/useErrorText';
 import useLayoutDirection from '../hooks/useLayoutDirection';
 
 const ACCESSORY_BY_STATUS = {
   checking: <Spinner />,
   available: <Icon name="check-circle" color="success" />,
-  taken: <Icon name="close-circle" color="error" />,
+  taken: <Icon name="alert-circle" color="error" />,
 };
 
 /** `field` comes from `useFormField`, and `status` from `useUsernameAvailability`. */

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import Icon from '../components/Icon';
 import MenuRow from '../components/MenuRow';
+import RadioRow from '../components/RadioRow';
 import Sheet from '../components/Sheet';
 
 /** A row that opens a sheet to choose one key of `labelByValue`. */
@@ -26,18 +27,10 @@ const ChoiceRow = ({ icon, label, labelByValue, selectedValue, onSelect }) => {
       <Sheet isOpen={isOpen} title={label} onClose={() => setIsOpen(false)}>
         <View role="radiogroup" aria-label={label}>
           {Object.entries(labelByValue).map(([value, valueLabel]) => (
-            <MenuRow
+            <RadioRow
               key={value}
-              role="radio"
-              aria-checked={value === selectedValue}
               label={valueLabel}
-              accessory={
-                value === selectedValue ? (
-                  <Icon name="radiobox-marked" color="primary" />
-                ) : (
-                  <Icon name="radiobox-blank" />
-                )
-              }
+              isChecked={value === selectedValue}
               onPress={() => selectValue(value)}
             />
           ))}

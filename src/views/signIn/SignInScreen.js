@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -8,6 +7,7 @@ import { selectIsGuest, selectUserId } from '../../redux/session/sessionSlice';
 import Screen from '../components/Screen';
 import { useShowToast } from '../components/ToastProvider';
 import useFormField from '../hooks/useFormField';
+import useInterceptBack from '../hooks/useInterceptBack';
 import AccountConflictDialog from './AccountConflictDialog';
 import CodeStep from './CodeStep';
 import PasswordResetStep from './PasswordResetStep';
@@ -20,8 +20,6 @@ const STEPS = {
   passwordReset: PasswordResetStep,
   code: CodeStep,
 };
-
-const isBackAction = ({ type }) => type === 'GO_BACK' || type === 'POP';
 
 /** Whether the guest who opened the screen now has an email address, with the same uid. */
 const useIsGuestLinked = () => {
@@ -41,9 +39,7 @@ const SignInScreen = ({ navigation }) => {
   const [conflictingAccount, setConflictingAccount] = useState(null);
   const Step = STEPS[stepName];
 
-  usePreventRemove(stepName !== 'password' && !isGuestLinked, ({ data: { action } }) =>
-    isBackAction(action) ? setStepName('password') : navigation.dispatch(action),
-  );
+  useInterceptBack(stepName !== 'password' && !isGuestLinked, () => setStepName('password'));
 
   const handleGuestLinked = useEffectEvent(() => {
     showToast(t('signIn.guestLinked'));

@@ -33,7 +33,7 @@ const StepLayout = ({ title, icon, description, children }) => {
 const styles = StyleSheet.create({
   content: { gap: 12, padding: 16 },
   introduction: { alignItems: 'center', gap: 16, padding: 8 },
-  description: { textAlign: 'center' },
+  description: { maxWidth: '100%', textAlign: 'center' },
 });
 
 export default StepLayout;

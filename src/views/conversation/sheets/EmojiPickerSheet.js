@@ -29,16 +29,18 @@ const ICON_BY_CATEGORY = {
 const MIN_CELL_WIDTH = 46;
 const GRID_PADDING = 8;
 const HEIGHT_SHARE = 0.6;
+const MIN_WIDTH_FOR_ALL_TABS = 384;
+// On a narrower phone, half a tab shows that the row scrolls.
+const NARROW_VISIBLE_TAB_COUNT = 6.5;
 
 const CategoryTabs = ({ selectedCategory, onSelect }) => {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const tabWidth =
+    width / (width < MIN_WIDTH_FOR_ALL_TABS ? NARROW_VISIBLE_TAB_COUNT : EMOJI_CATEGORIES.length);
 
   return (
-    <ScrollView
-      horizontal
-      role="tablist"
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.tabs}>
+    <ScrollView horizontal role="tablist" showsHorizontalScrollIndicator={false}>
       {EMOJI_CATEGORIES.map(category => {
         const isSelected = category === selectedCategory;
         return (
@@ -51,6 +53,7 @@ const CategoryTabs = ({ selectedCategory, onSelect }) => {
             color={isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant'}
             backgroundColor={isSelected ? 'primaryContainer' : 'transparent'}
             onPress={() => onSelect(category)}
+            style={{ width: tabWidth }}
           />
         );
       })}
@@ -126,7 +129,6 @@ const EmojiPickerSheet = ({ onSelect, ...sheetProps }) => {
 
 const styles = StyleSheet.create({
   picker: { flexShrink: 1 },
-  tabs: { flexGrow: 1, justifyContent: 'space-between' },
   skinTones: {
     flexDirection: 'row',
     justifyContent: 'space-between',
