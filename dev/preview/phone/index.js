@@ -12,6 +12,7 @@ import { createPreviewServices } from './createPreviewServices.js';
 import { createStoredMap } from './createStoredMap.js';
 import { installDeviceClock } from './installDeviceClock.js';
 import { removeListeners } from './removeListeners.js';
+import { setFontScale } from './setFontScale.js';
 
 const GRANTED_PERMISSIONS = { camera: 'granted', microphone: 'granted', notifications: 'granted' };
 
@@ -52,6 +53,7 @@ const startApp = async () => {
   window.phone = {
     ...services,
     deviceClock,
+    setFontScale,
     removeListeners: () => removeListeners(root, services),
   };
   window.frameElement?.dispatchEvent(new Event('appstart'));

@@ -145,6 +145,12 @@ export const scenes = {
   theme: createSettingsDialogScene('settings.theme.title'),
   language: createSettingsDialogScene('settings.language'),
   signOut: createSettingsDialogScene('settings.signOut.label'),
+  signOutOffline: async ({ openGuestPhone, t }) => {
+    const phone = await openGuestPhone({ profile: MIRA });
+    await openSettings(phone, t);
+    await phone.setOnline(false);
+    await pressButton(phone.page, t('settings.signOut.label'));
+  },
   deleteData: createSettingsDialogScene('settings.deleteData.label'),
 
   languageRestart: async ({ openGuestPhone, t }) => {

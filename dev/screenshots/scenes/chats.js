@@ -8,21 +8,13 @@ import {
   arrangeSampleData,
 } from '../../../test/support/arrange.js';
 import { signInAs } from '../../../test/support/clients.js';
+import { abortRequest, ignoreRequest, restartWithoutCache } from '../sceneSteps.js';
 
 const openSampleChats = async openPhone => {
   const accounts = await arrangeSampleData();
   const phone = await openPhone({ user: accounts.mira });
   await phone.page.getByText(/I knew it was you/).waitFor();
   return { ...phone, accounts };
-};
-
-const restartWithoutCachedChats = async (phone, handleFirestoreRequest) => {
-  await phone.setForeground(false);
-  await phone.page.route(/Firestore/, handleFirestoreRequest);
-  await phone.evaluate(async ({ storage }) =>
-    storage.removeMany((await storage.getAllKeys()).filter(key => key.endsWith('/conversations'))),
-  );
-  await phone.restart();
 };
 
 const openNewChat = ({ page }, t) => page.getByRole('button', { name: t('chats.newChat') }).click();
@@ -92,14 +84,14 @@ export const scenes = {
   loading: async ({ openPhone, t }) => {
     const phone = await openPhone({ user: await arrangeAccount() });
     await phone.page.getByText(t('chats.empty.title')).waitFor();
-    await restartWithoutCachedChats(phone, () => {});
+    await restartWithoutCache(phone, 'conversations', ignoreRequest);
     await phone.page.getByRole('tab').first().waitFor();
   },
 
   loadFailed: async ({ openPhone, t }) => {
     const phone = await openPhone({ user: await arrangeAccount() });
     await phone.page.getByText(t('chats.empty.title')).waitFor();
-    await restartWithoutCachedChats(phone, route => route.abort());
+    await restartWithoutCache(phone, 'conversations', abortRequest);
     await phone.page.getByText(t('common.loadFailed')).waitFor();
   },
 
@@ -107,6 +99,19 @@ export const scenes = {
     const phone = await openSampleChats(openPhone);
     await openNewChat(phone, t);
     await phone.page.getByText('@yusuf').waitFor();
+  },
+
+  newChatNoMatches: async ({ openPhone, t }) => {
+    const phone = await openSampleChats(openPhone);
+    await openNewChat(phone, t);
+    await phone.page.getByRole('searchbox').fill('Zoë');
+    await phone.page.getByText(t('chats.noMatches')).waitFor();
+  },
+
+  newChatLoading: async ({ openPhone, t }) => {
+    const phone = await openSampleChats(openPhone);
+    await restartWithoutCache(phone, 'friendships', ignoreRequest);
+    await openNewChat(phone, t);
   },
 
   newChatWithoutFriends: async ({ openPhone, t }) => {

@@ -12,6 +12,7 @@ import {
   longPress,
   openChat,
 } from '../../../test/acceptance/support/conversation.js';
+import { abortRequest, ignoreRequest } from '../sceneSteps.js';
 
 const LONG_TEXT = 'I’m writing this down now so that I can’t pretend later that I knew all along. ';
 
@@ -100,6 +101,20 @@ export const scenes = {
     await press(t('composer.voice.unavailable'));
   },
 
+  cameraDenied: async ({ openPhone, t }) => {
+    const { page, press, evaluate } = await openConversation(openPhone);
+    await evaluate(({ imagePicker }) => imagePicker.failNextPick('cameraPermissionDenied'));
+    await press(t('composer.photo.add'));
+    await press(t('composer.photo.camera'));
+    await page.getByText(t('composer.permissions.camera.title')).waitFor();
+  },
+
+  discardRecording: async ({ openPhone, t }) => {
+    const { page, press } = await openConversation(openPhone);
+    await recordVoiceNote(page, t);
+    await press(t('composer.voice.discard'));
+  },
+
   queued: async ({ openPhone, t }) => {
     const phone = await openConversation(openPhone);
     await phone.setOnline(false);
@@ -109,7 +124,7 @@ export const scenes = {
 
   cancelSend: async ({ openPhone, t }) => {
     const phone = await openConversation(openPhone);
-    await phone.page.route('**/sendMessage', () => {});
+    await phone.page.route('**/sendMessage', ignoreRequest);
     await sendDraft(phone.page, t, 'Guess where');
     await phone.press(t('composer.outbox.cancel'));
   },
@@ -130,6 +145,15 @@ export const scenes = {
       .first()
       .click();
     await waitForPhoto(page, t);
+  },
+
+  photoFailed: async ({ openPhone, t }) => {
+    const { ana, mira, conversationId } = await arrangeChat({ username: 'ana_m' });
+    await arrangePastMessage({ conversationId, sender: ana, kind: 'image' });
+    const { page } = await openPhone({ user: mira });
+    await page.route('**/getMediaLink', abortRequest);
+    await openChat(page, 'Ana');
+    await page.getByText(t('media.photoFailed')).waitFor();
   },
 
   photoViewer: async ({ openPhone, t }) => {

@@ -15,6 +15,8 @@ import {
   MINUTE_MS,
   openChat,
 } from '../../../test/acceptance/support/conversation.js';
+import { signInAs } from '../../../test/support/clients.js';
+import { abortRequest, ignoreRequest } from '../sceneSteps.js';
 
 const getConversationRef = conversationId => adminFirestore.doc(`conversations/${conversationId}`);
 
@@ -163,7 +165,7 @@ export const scenes = {
   loading: async ({ openPhone, t }) => {
     const { page } = await openPhone({ user: (await arrangeChat()).mira });
     await page.getByText('Ana').waitFor();
-    await page.route('**/Listen/**', () => {});
+    await page.route('**/Listen/**', ignoreRequest);
     await openChat(page, 'Ana');
     await page.getByRole('progressbar', { name: t('common.loading') }).waitFor();
   },
@@ -183,7 +185,7 @@ export const scenes = {
 
   unlockFailed: async ({ openPhone, t }) => {
     const page = await restartAfterUnlock(openPhone, phone =>
-      phone.page.route(/serverTime|getContent/, route => route.abort()),
+      phone.page.route(/serverTime|getContent/, abortRequest),
     );
     await page.getByText(t('conversation.cover.failed')).waitFor();
   },
@@ -211,6 +213,39 @@ export const scenes = {
     await getConversationRef(conversationId).update({ isReadOnly: true });
     const { page } = await showChat(openPhone, mira);
     await page.getByText(t('conversation.menu.viewProfile')).waitFor();
+  },
+
+  readOnlyBlocked: async ({ openPhone, t }) => {
+    const { ana, mira, conversationId } = await arrangeChat();
+    await arrangePastMessage({ conversationId, sender: ana, text: 'See you around' });
+    const { callFunction } = await signInAs(mira.uid);
+    await callFunction('blockUser', { userId: ana.uid });
+    const { page } = await showChat(openPhone, mira);
+    await page.getByText(t('conversation.readOnly.unblock')).waitFor();
+  },
+
+  deletedUser: async ({ openPhone, t }) => {
+    const { ana, mira, conversationId } = await arrangeChat();
+    await arrangePastMessage({ conversationId, sender: ana, text: 'See you around' });
+    const { callFunction } = await signInAs(ana.uid);
+    await callFunction('deleteMyData', { username: ana.username });
+    const { page } = await showChat(openPhone, mira, t('common.deletedUser'));
+    await page.getByText(t('conversation.readOnly.deleted')).waitFor();
+  },
+
+  missing: async ({ openPhone, t }) => {
+    const { mira } = await arrangeChat();
+    const phone = await openPhone({ user: mira });
+    await phone.page.getByText('Ana').waitFor();
+    await phone.tapNotification({ recipientId: mira.uid, conversationId: 'missing' });
+    await phone.page.getByText(t('conversation.missing')).waitFor();
+  },
+
+  reportMessage: async fixtures => {
+    const { page } = await showDirectChat(fixtures);
+    await longPress(page.getByText('This wait is cruel'));
+    await page.getByRole('button', { name: fixtures.t('conversation.actions.report') }).click();
+    await page.getByRole('radiogroup').waitFor();
   },
 
   menu: async fixtures => {

@@ -6,6 +6,12 @@ import {
   arrangeProfile,
 } from '../../../test/support/arrange.js';
 import { SEED_PROFILES } from '../../seed/accounts.js';
+import {
+  abortRequest,
+  ignoreRequest,
+  pressFirstButton,
+  restartWithoutCache,
+} from '../sceneSteps.js';
 
 const LONG_PROFILE = {
   username: 'maximiliana_wolfgang',
@@ -32,8 +38,6 @@ const arrangeMiraWithContacts = async () => {
   return mira;
 };
 
-const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
-
 const openFriends = async ({ openPhone, t }, user, options) => {
   const phone = await openPhone({ user, ...options });
   await phone.page
@@ -53,9 +57,19 @@ const createTabScene = (arrangeUser, tabKey, getExpectedText) => async context =
   return page;
 };
 
+const createUncachedListScene =
+  handleFirestoreRequest =>
+  async ({ openPhone, t }) => {
+    const phone = await openPhone({ user: await arrangeMira() });
+    await phone.page.getByText(t('chats.empty.title')).waitFor();
+    await restartWithoutCache(phone, 'friendships', handleFirestoreRequest);
+    await phone.page.getByRole('tab', { name: t('common.tabs.friends') }).click();
+    return phone.page;
+  };
+
 const openAddFriend = async (context, user, options) => {
   const phone = await openFriends(context, user, options);
-  await pressButton(phone.page, context.t('friends.addFriend'));
+  await pressFirstButton(phone.page, context.t('friends.addFriend'));
   return phone;
 };
 
@@ -92,7 +106,7 @@ const createProfileActionScene = actionName => async context => {
 const openScanner = async (context, camera = 'granted') => {
   const user = await arrangeMira();
   const phone = await openAddFriend(context, user, { permissions: { camera } });
-  await pressButton(phone.page, context.t('friends.scan.title'));
+  await pressFirstButton(phone.page, context.t('friends.scan.title'));
   return { ...phone, user };
 };
 
@@ -111,13 +125,23 @@ const getCode = ({ uid }) => `tillthen://user/${uid}`;
 
 const createMyQrScene = profile => async context => {
   const { page } = await openAddFriend(context, await arrangeAccount(profile));
-  await pressButton(page, context.t('friends.myQr.title'));
+  await pressFirstButton(page, context.t('friends.myQr.title'));
   await page.getByText(context.t('friends.myQr.hint')).waitFor();
 };
 
 export const scenes = {
   list: showFriendList,
   listEmpty: createTabScene(arrangeMira, 'common.tabs.friends', t => t('friends.list.emptyTitle')),
+  listLoading: createUncachedListScene(ignoreRequest),
+  listLoadFailed: async context => {
+    const page = await createUncachedListScene(abortRequest)(context);
+    await page.getByText(context.t('common.loadFailed')).waitFor();
+  },
+  listOffline: async context => {
+    const phone = await openFriends(context, await arrangeMiraWithContacts());
+    await phone.page.getByText('@yusuf').waitFor();
+    await phone.setOnline(false);
+  },
   requests: createTabScene(arrangeMiraWithContacts, 'friends.requests.title', () => '@noor'),
   requestsEmpty: createTabScene(arrangeMira, 'friends.requests.title', t =>
     t('friends.requests.emptyTitle'),
@@ -131,10 +155,10 @@ export const scenes = {
   searchInvalid: createSearchScene('Zoë!', 'friends.search.invalid.title'),
   searchEmpty: createSearchScene('nobody_here', 'friends.search.done.title'),
   searchLoading: createSearchScene('to', 'friends.search.results', ({ page }) =>
-    page.route('**/searchUsers', () => {}),
+    page.route('**/searchUsers', ignoreRequest),
   ),
   searchError: createSearchScene('to', 'common.loadFailed', ({ page }) =>
-    page.route('**/searchUsers', route => route.abort()),
+    page.route('**/searchUsers', abortRequest),
   ),
   searchOffline: createSearchScene('to', 'friends.search.offline.title', phone =>
     phone.setOnline(false),
@@ -154,6 +178,11 @@ export const scenes = {
   },
 
   profile: openFriendProfile,
+  profileBlocked: async context => {
+    const page = await scenes.blocked(context);
+    await page.getByText('@priya').click();
+    await page.getByText(context.t('friends.profile.status.blocked')).waitFor();
+  },
   confirmUnfriend: createProfileActionScene('unfriend'),
   confirmBlock: createProfileActionScene('block'),
   report: async context => {
@@ -168,6 +197,16 @@ export const scenes = {
   scanDenied: createCameraScene('denied', 'friends.scan.denied.title'),
   scanBlocked: createCameraScene('blocked', 'friends.scan.blocked.title'),
   scanNoCamera: createCameraScene('unavailable', 'friends.scan.unavailable.title'),
+  scanFailed: async context => {
+    const phone = await openScanner(context);
+    await phone.page.getByText(context.t('friends.scan.hint')).waitFor();
+    await phone.evaluate(({ QrScanner }) => QrScanner.fail('cameraUnavailable'));
+    await phone.page.getByText(context.t('friends.scan.failed.title')).waitFor();
+  },
+  scanStranger: createScanScene(
+    async () => getCode(await arrangeSeedProfile('noor')),
+    'friends.profile.status.none',
+  ),
   scanForeignCode: createScanScene(() => 'https://example.com', 'errors.profileLinkForeign'),
   scanOwnCode: createScanScene(({ user }) => getCode(user), 'friends.profile.status.self_link'),
   scanDeletedUser: createScanScene(

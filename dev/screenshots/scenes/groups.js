@@ -5,6 +5,8 @@ import {
   arrangeProfile,
 } from '../../../test/support/arrange.js';
 import { SEED_PROFILES } from '../../seed/accounts.js';
+import { signInAs } from '../../../test/support/clients.js';
+import { abortRequest, pressFirstButton, restartWithoutCache } from '../sceneSteps.js';
 
 const GROUP_NAME = 'Cup final';
 const LONG_GROUP_NAME = 'The Thursday night predictions league';
@@ -18,13 +20,11 @@ const arrangeMiraWithFriends = async friendCount => {
   return { mira, friends };
 };
 
-const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
-
 const openNewGroup = async ({ openPhone, t }, friendCount = 6) => {
   const { mira } = await arrangeMiraWithFriends(friendCount);
   const { page } = await openPhone({ user: mira });
-  await pressButton(page, t('chats.newChat'));
-  await pressButton(page, t('chats.newGroup'));
+  await pressFirstButton(page, t('chats.newChat'));
+  await pressFirstButton(page, t('chats.newGroup'));
   return page;
 };
 
@@ -49,18 +49,18 @@ const openGroupInfo = async (
   );
   const users = [...friends.slice(0, friendMemberCount), ...otherMembers];
   const [admin, ...members] = isAdmin ? [mira, ...users] : [...users, mira];
-  await arrangeGroup({ admin, members, name: `⚽ ${name}` });
+  const conversationId = await arrangeGroup({ admin, members, name: `⚽ ${name}` });
 
   const phone = await openPhone({ user: mira });
-  await pressButton(phone.page, name);
-  await pressButton(phone.page, t('conversation.menu.groupInfo'));
+  await pressFirstButton(phone.page, name);
+  await pressFirstButton(phone.page, t('conversation.menu.groupInfo'));
   await phone.page.getByText('@ana_m').waitFor();
-  return phone;
+  return { ...phone, mira, conversationId };
 };
 
 const createInfoActionScene = (getButtonName, options) => async context => {
   const { page } = await openGroupInfo(context, options);
-  await pressButton(page, getButtonName(context.t));
+  await pressFirstButton(page, getButtonName(context.t));
   return page;
 };
 
@@ -70,7 +70,7 @@ export const scenes = {
   create: context => fillNewGroup(context, `⚽ ${GROUP_NAME}`),
   createWithoutName: async context => {
     const page = await fillNewGroup(context, '');
-    await pressButton(page, context.t('groups.create.submit'));
+    await pressFirstButton(page, context.t('groups.create.submit'));
     await page.getByText(context.t('errors.groupNameEmpty')).waitFor();
   },
   createNoMatches: async context => {
@@ -80,17 +80,34 @@ export const scenes = {
   },
   createDiscard: async context => {
     const page = await fillNewGroup(context, GROUP_NAME);
-    await pressButton(page, context.t('common.back'));
+    await pressFirstButton(page, context.t('common.back'));
   },
 
   info: openGroupInfo,
   infoAsMember: context => openGroupInfo(context, { name: LONG_GROUP_NAME, isAdmin: false }),
+  infoFull: context => openGroupInfo(context, { otherMemberCount: 47 }),
+  infoUnavailable: async context => {
+    const { page, mira, conversationId } = await openGroupInfo(context);
+    const { callFunction } = await signInAs(mira.uid);
+    await callFunction('leaveGroup', { conversationId });
+    await page.getByText(context.t('groups.unavailable.title')).waitFor();
+  },
   infoOffline: async context => (await openGroupInfo(context)).setOnline(false),
   rename: createInfoActionScene(t => t('groups.rename')),
   confirmLeave: createInfoActionScene(t => t('groups.leave.label')),
   confirmRemove: createInfoActionScene(t => t('groups.remove.label', { name: 'Ana' })),
 
   addMembers: createAddMembersScene(),
+  addMembersLoadFailed: async context => {
+    const phone = await openGroupInfo(context);
+    await pressFirstButton(phone.page, context.t('common.back'));
+    await pressFirstButton(phone.page, context.t('common.back'));
+    await restartWithoutCache(phone, 'friendships', abortRequest);
+    await pressFirstButton(phone.page, GROUP_NAME);
+    await pressFirstButton(phone.page, context.t('conversation.menu.groupInfo'));
+    await pressFirstButton(phone.page, context.t('groups.add.title'));
+    await phone.page.getByText(context.t('common.loadFailed')).last().waitFor();
+  },
   addMembersEmpty: createAddMembersScene({ friendMemberCount: 4 }),
   addMembersFull: async context => {
     const page = await createAddMembersScene({ otherMemberCount: 47 })(context);
