@@ -1,6 +1,10 @@
-import { createSocialFunctions } from './createSocialFunctions.js';
+import { createAccountFunctions } from './accounts/createAccountFunctions.js';
+import { createDeletionFunctions } from './deletions/createDeletionFunctions.js';
+import { createFriendFunctions } from './friends/createFriendFunctions.js';
+import { createGroupFunctions } from './groups/createGroupFunctions.js';
 import { createMediaFunctions } from './media/createMediaFunctions.js';
 import { createMessageFunctions } from './messages/createMessageFunctions.js';
+import { createReportFunctions } from './reports/createReportFunctions.js';
 
 /**
  * Builds every Cloud Function, keyed by its deployed name. The entry initializes the default
@@ -13,7 +17,11 @@ import { createMessageFunctions } from './messages/createMessageFunctions.js';
  * @param {object} services.clock `now()` in ms, `sleep(durationMs)`
  */
 export const createFunctions = services => ({
-  ...createSocialFunctions(services),
-  ...createMessageFunctions(services),
+  ...createAccountFunctions(services),
+  ...createDeletionFunctions(services),
+  ...createFriendFunctions(services),
+  ...createGroupFunctions(services),
   ...createMediaFunctions(services),
+  ...createMessageFunctions(services),
+  ...createReportFunctions(services),
 });

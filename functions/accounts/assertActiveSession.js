@@ -1,8 +1,8 @@
-import { getFirestore } from 'firebase-admin/firestore';
-
 import { createRefusal } from '../callables/createRefusal.js';
+import { getDocuments } from '../firestore/getDocuments.js';
 import { getSessionRevocationRef, getUserRef } from '../firestore/references.js';
 import { ERROR_REASONS } from '../shared/errorReasons.js';
+import { createAccountDeletedRefusal } from './userChecks.js';
 
 /**
  * Refuses an ID token whose session was revoked or whose account was deleted; such a token stays
@@ -10,13 +10,13 @@ import { ERROR_REASONS } from '../shared/errorReasons.js';
  * Returns the caller's user document, or null before the first saveProfile.
  */
 export const assertActiveSession = async (auth, { allowsDeletedAccount = false } = {}) => {
-  const [user, revocation] = await getFirestore().getAll(
+  const [user, revocation] = await getDocuments([
     getUserRef(auth.uid),
     getSessionRevocationRef(auth.uid),
-  );
+  ]);
 
   if (revocation.get('isAccountDeleted') && !allowsDeletedAccount) {
-    throw createRefusal('unauthenticated', ERROR_REASONS.accountDeleted, 'account is deleted');
+    throw createAccountDeletedRefusal();
   }
   if (auth.token.auth_time < (revocation.get('validAfterSec') ?? 0)) {
     throw createRefusal('unauthenticated', ERROR_REASONS.sessionRevoked, 'session is revoked');

@@ -5,7 +5,7 @@ import { createRefusal } from '../callables/createRefusal.js';
 import { getUsernameRef, getUserRef } from '../firestore/references.js';
 import { ERROR_REASONS } from '../shared/errorReasons.js';
 import { isGuestAuthUser } from './authUsers.js';
-import { isActiveUser } from './userChecks.js';
+import { createAccountDeletedRefusal, isActiveUser } from './userChecks.js';
 
 const isAvailableTo = (userId, usernameSnapshot) =>
   !usernameSnapshot.exists || usernameSnapshot.get('userId') === userId;
@@ -23,7 +23,7 @@ export const saveProfile = async ({ clock }, { userId, input }) => {
   await getFirestore().runTransaction(async transaction => {
     const [user, username] = await transaction.getAll(userRef, usernameRef);
     if (user.get('deletedAt')) {
-      throw createRefusal('unauthenticated', ERROR_REASONS.accountDeleted, 'account is deleted');
+      throw createAccountDeletedRefusal();
     }
     if (!isAvailableTo(userId, username)) {
       throw createRefusal('already-exists', ERROR_REASONS.usernameTaken, 'username is in use');

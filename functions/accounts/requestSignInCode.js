@@ -1,8 +1,8 @@
 import { createRefusal } from '../callables/createRefusal.js';
-import { logFailure } from '../callables/logFailure.js';
 import { consumeRateLimit } from '../rateLimits/consumeRateLimit.js';
 import { RATE_LIMITS } from '../rateLimits/rateLimits.js';
 import { ERROR_REASONS } from '../shared/errorReasons.js';
+import { logFailure } from '../utilities/logFailure.js';
 import { buildSignInCodeMail } from './signInCodeMail.js';
 import { generateSignInCode, hashEmail, storeSignInCode } from './signInCodes.js';
 

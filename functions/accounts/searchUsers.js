@@ -1,5 +1,6 @@
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { getDocuments } from '../firestore/getDocuments.js';
 import { getBlockRef } from '../firestore/references.js';
 
 const MAX_RESULT_COUNT = 20;
@@ -9,11 +10,8 @@ const PREFIX_RANGE_END = '~';
 
 /** Returns the ids among `otherIds` that `userId` blocks or is blocked by. */
 const findHiddenUserIds = async (userId, otherIds) => {
-  if (otherIds.length === 0) {
-    return [];
-  }
-  const blocks = await getFirestore().getAll(
-    ...otherIds.flatMap(otherId => [getBlockRef(userId, otherId), getBlockRef(otherId, userId)]),
+  const blocks = await getDocuments(
+    otherIds.flatMap(otherId => [getBlockRef(userId, otherId), getBlockRef(otherId, userId)]),
   );
   return blocks
     .filter(block => block.exists)

@@ -3,6 +3,9 @@ import { ERROR_REASONS } from '../shared/errorReasons.js';
 
 export const isActiveUser = userSnapshot => userSnapshot.exists && !userSnapshot.get('deletedAt');
 
+export const createAccountDeletedRefusal = () =>
+  createRefusal('unauthenticated', ERROR_REASONS.accountDeleted, 'account is deleted');
+
 export const createUserNotFoundRefusal = userId =>
   createRefusal('not-found', ERROR_REASONS.userNotFound, `user ${userId} was not found`);
 

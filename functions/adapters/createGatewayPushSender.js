@@ -3,7 +3,7 @@ const HTTP_STATUS_GONE = 410;
 
 /** A `pushSender` that posts each push to the operator's HTTP gateway. See docs/push.md. */
 export const createGatewayPushSender = ({ url, secret, timeoutMs = DEFAULT_TIMEOUT_MS }) => ({
-  /** Rejects with `error.isTokenInvalid` set when the gateway reports a dead token. */
+  /** Rejects with `error.isTokenInvalid` set when the gateway reports an invalid token. */
   send: async (token, title, body, data) => {
     const response = await fetch(url, {
       method: 'POST',

@@ -1,6 +1,6 @@
 import nodemailer from 'nodemailer';
 
-// Nodemailer waits for minutes by default, and the app gives up on a request after 15 s.
+// Nodemailer waits for minutes by default, and the app's requests time out after 15 s.
 const TIMEOUT_MS = 10000;
 
 /**

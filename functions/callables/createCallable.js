@@ -3,8 +3,8 @@ import { HttpsError, onCall } from 'firebase-functions/https';
 import { assertActiveSession } from '../accounts/assertActiveSession.js';
 import { consumeRateLimit } from '../rateLimits/consumeRateLimit.js';
 import { ERROR_REASONS } from '../shared/errorReasons.js';
+import { logFailure } from '../utilities/logFailure.js';
 import { createRefusal } from './createRefusal.js';
-import { logFailure } from './logFailure.js';
 import { parseInput } from './parseInput.js';
 
 /** Like Promise.all, but rejects with the first failure in array order, not the fastest one. */

@@ -1,7 +1,7 @@
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 
-import { logFailure } from '../callables/logFailure.js';
 import { forEachPage } from '../firestore/pages.js';
+import { logFailure } from '../utilities/logFailure.js';
 import { eraseAccount } from './eraseAccount.js';
 import { eraseConversation } from './eraseConversation.js';
 

@@ -5,6 +5,7 @@ import { getFirestore, GrpcStatus, Timestamp } from 'firebase-admin/firestore';
 import { assertHasProfile } from '../accounts/userChecks.js';
 import { createRefusal } from '../callables/createRefusal.js';
 import { buildConversation } from '../firestore/buildConversation.js';
+import { getDocuments } from '../firestore/getDocuments.js';
 import { getConversationRef, getFriendshipRef } from '../firestore/references.js';
 import { assertFriends } from '../friends/friendships.js';
 import { ERROR_REASONS } from '../shared/errorReasons.js';
@@ -28,8 +29,8 @@ export const createGroup = async ({ clock }, { userId, account, input }) => {
       'memberIds must not contain the caller',
     );
   }
-  const friendships = await getFirestore().getAll(
-    ...memberIds.map(memberId => getFriendshipRef(userId, memberId)),
+  const friendships = await getDocuments(
+    memberIds.map(memberId => getFriendshipRef(userId, memberId)),
   );
   friendships.forEach((friendship, index) => assertFriends(friendship, memberIds[index]));
 

@@ -1,8 +1,8 @@
 import { HttpsError } from 'firebase-functions/https';
 
 import { createRefusal } from '../callables/createRefusal.js';
-import { logFailure } from '../callables/logFailure.js';
 import { ERROR_REASONS } from '../shared/errorReasons.js';
+import { logFailure } from '../utilities/logFailure.js';
 
 /** Runs `operation`, and turns an object store failure into a refusal that the app retries. */
 export const callObjectStore = async (userId, operation) => {

@@ -1,7 +1,7 @@
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 
-import { logFailure } from '../callables/logFailure.js';
 import { deleteDocuments, forEachPage, PAGE_SIZE } from '../firestore/pages.js';
+import { logFailure } from '../utilities/logFailure.js';
 
 // Each document names an object that is still to be removed, so an outage only delays removal.
 const getRemovalQueue = () => getFirestore().collection('mediaRemovals');

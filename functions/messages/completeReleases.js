@@ -1,9 +1,9 @@
 import { FieldValue, getFirestore, Timestamp } from 'firebase-admin/firestore';
 
-import { logFailure } from '../callables/logFailure.js';
 import { getContentRef, getMessageRef } from '../firestore/references.js';
 import { loadUnlockPushes } from '../notifications/loadUnlockPushes.js';
 import { sendPush } from '../notifications/sendPush.js';
+import { logFailure } from '../utilities/logFailure.js';
 
 const PUSH_RETRY_WINDOW_MS = 6 * 60 * 60 * 1000;
 

@@ -2,10 +2,10 @@ import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 
 import { createCallable } from '../callables/createCallable.js';
-import { logFailure } from '../callables/logFailure.js';
 import { RATE_LIMITS } from '../rateLimits/rateLimits.js';
 import { emptyInputSchema } from '../shared/schemas/fields.js';
 import { messageReferenceSchema, sendMessageSchema } from '../shared/schemas/messages.js';
+import { logFailure } from '../utilities/logFailure.js';
 import { announceMessage } from './announceMessage.js';
 import { deleteMessage } from './deleteMessage.js';
 import { getContent } from './getContent.js';

@@ -6,18 +6,15 @@ export const canSeeMessage = (conversation, userId, message) =>
   conversation.memberIds.includes(userId) &&
   message.createdAt.toMillis() >= conversation.joinedAtByUserId[userId];
 
-const createNotMemberRefusal = (conversationId, userId) =>
-  createRefusal(
-    'permission-denied',
-    ERROR_REASONS.notMember,
-    `user ${userId} is not a member of conversation ${conversationId}`,
-  );
-
 /** Returns the conversation's data. A missing conversation is refused like a foreign one. */
 export const requireMembership = (conversationSnapshot, userId) => {
   const conversation = conversationSnapshot.data();
   if (!conversation?.memberIds.includes(userId)) {
-    throw createNotMemberRefusal(conversationSnapshot.id, userId);
+    throw createRefusal(
+      'permission-denied',
+      ERROR_REASONS.notMember,
+      `user ${userId} is not a member of conversation ${conversationSnapshot.id}`,
+    );
   }
   return conversation;
 };

@@ -1,8 +1,8 @@
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 
-import { logFailure } from '../callables/logFailure.js';
 import { getDocuments } from '../firestore/getDocuments.js';
 import { getContentRef, getMessageRef } from '../firestore/references.js';
+import { logFailure } from '../utilities/logFailure.js';
 import { splitIntoChunks } from '../utilities/splitIntoChunks.js';
 import { pickContent } from './messageContent.js';
 

@@ -1,4 +1,4 @@
-import { logFailure } from '../callables/logFailure.js';
+import { logFailure } from '../utilities/logFailure.js';
 import { sleepUntil } from '../utilities/sleepUntil.js';
 import { createPushQueue } from './createPushQueue.js';
 import { releaseDueMessages } from './releaseDueMessages.js';

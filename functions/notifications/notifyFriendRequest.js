@@ -1,5 +1,5 @@
-import { logFailure } from '../callables/logFailure.js';
 import { buildFriendRequestText } from '../shared/notificationText.js';
+import { logFailure } from '../utilities/logFailure.js';
 import { loadDisplayNames } from './loadDisplayNames.js';
 import { loadPushTargets } from './loadPushTargets.js';
 import { sendPush } from './sendPush.js';

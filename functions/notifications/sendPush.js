@@ -1,4 +1,4 @@
-import { logFailure } from '../callables/logFailure.js';
+import { logFailure } from '../utilities/logFailure.js';
 
 const RETRY_DELAYS_MS = [250, 1000];
 
@@ -22,7 +22,7 @@ const removeDevice = deviceSnapshot =>
 
 /**
  * Sends `push` ({ title, body, data }) to one device, and removes the device if its token is
- * dead. Never rejects: it resolves to false when the push is worth trying again later.
+ * invalid. Never rejects: it resolves to false when the push is worth trying again later.
  */
 export const sendPush = async (services, deviceSnapshot, push) => {
   try {

@@ -1,7 +1,7 @@
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 
-import { logFailure } from '../callables/logFailure.js';
 import { forEachPage } from '../firestore/pages.js';
+import { logFailure } from '../utilities/logFailure.js';
 
 /** Longer than the trigger's first attempt can run, so that a report is not mailed twice. */
 export const RETRY_DELAY_MS = 2 * 60 * 1000;

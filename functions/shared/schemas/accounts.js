@@ -10,7 +10,7 @@ import {
   usernamePrefixSchema,
   usernameSchema,
 } from './fields.js';
-import { createTextSchema } from './rules.js';
+import { createTextSchema, makeOptional } from './rules.js';
 
 export const checkUsernameSchema = Joi.object({ username: usernameSchema });
 
@@ -28,5 +28,5 @@ export const verifySignInCodeSchema = Joi.object({ email: emailSchema, code: sig
 
 /** `username` is the typed confirmation. An account without a profile has none to type. */
 export const deleteMyDataSchema = Joi.object({
-  username: createTextSchema(normalizeUsername).empty(null).optional(),
+  username: makeOptional(createTextSchema(normalizeUsername)),
 });

@@ -10,7 +10,7 @@ import {
   MIN_LOCK_DURATION_SEC,
 } from '../limits.js';
 import { documentIdSchema, messageTextSchema } from './fields.js';
-import { requireMaximum, requireMinimum, requirePattern } from './rules.js';
+import { makeOptional, requireMaximum, requireMinimum, requirePattern } from './rules.js';
 
 const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 const UPLOAD_KEY_PATTERN = /^uploads\/[\w-]{1,128}\/[\da-f-]{36}$/;
@@ -37,9 +37,6 @@ const waveformSchema = Joi.array()
 const uploadKeySchema = Joi.string().custom(
   requirePattern(UPLOAD_KEY_PATTERN, ERROR_REASONS.uploadNotFound, 'a key from createUploadLink'),
 );
-
-// The callable protocol encodes undefined as null, so null counts as absent.
-const makeOptional = schema => schema.empty(null).optional();
 
 const restrictToKinds = (kinds, schema) =>
   schema.empty(null).when('kind', { is: Joi.valid(...kinds), otherwise: Joi.forbidden() });

@@ -1,13 +1,14 @@
 import Joi from 'joi';
 
 import { documentIdSchema, reportCommentSchema } from './fields.js';
+import { makeOptional } from './rules.js';
 
 export const REPORT_CATEGORIES = ['spam', 'harassment', 'inappropriate', 'other'];
 
 export const createReportSchema = Joi.object({
   userId: documentIdSchema,
-  conversationId: documentIdSchema.empty(null).optional(),
-  messageId: documentIdSchema.empty(null).optional(),
+  conversationId: makeOptional(documentIdSchema),
+  messageId: makeOptional(documentIdSchema),
   category: Joi.string().valid(...REPORT_CATEGORIES),
-  comment: reportCommentSchema.empty(null).optional(),
+  comment: makeOptional(reportCommentSchema),
 }).with('messageId', 'conversationId');

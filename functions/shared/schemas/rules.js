@@ -12,6 +12,9 @@ export const createTextSchema = (normalize = text => text) =>
     .min(0)
     .custom(text => normalize(replaceLoneSurrogates(text)));
 
+// The callable protocol encodes undefined as null, so null counts as absent.
+export const makeOptional = schema => schema.empty(null).optional();
+
 export const requireVisibleText = reason =>
   createRule(hasVisibleCharacters, reason, () => 'must contain a visible character');
 
