@@ -60,13 +60,17 @@ describe.each(implementations)('the %s object store', (_name, objectStore) => {
       expiresInSec: 1,
     });
 
-    await waitUntil(async () => (await fetch(url)).status === 403);
+    await waitUntil(async () => !(await fetch(url)).ok);
+
+    expect((await fetch(url)).status).toBe(403);
   });
 
   test('refuses an expired upload link', async () => {
     const link = await createUploadLink(createKey(), { expiresInSec: 1 });
 
     await waitUntil(async () => !(await uploadFile(link, BYTES)).ok);
+
+    expect((await uploadFile(link, BYTES)).ok).toBe(false);
   });
 
   test('refuses an upload over maxSizeBytes', async () => {

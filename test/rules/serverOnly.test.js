@@ -11,6 +11,7 @@ describe.each([
   'signInCodes',
   'rateLimits',
   'uploadClaims',
+  'mediaRemovals',
   'sessionRevocations',
   'deletionJobs',
   'unknownCollection',

@@ -14,25 +14,17 @@ import {
 import { createPngBytes } from '../../../dev/data/media.js';
 import { arrangeMessage, arrangeReaction } from '../../../dev/data/messages.js';
 import { systemClock } from '../../../functions/adapters/systemClock.js';
-import { createFunctions } from '../../../functions/createFunctions.js';
 import { eraseAccount } from '../../../functions/deletions/eraseAccount.js';
 import { objectStore, uploadFile } from '../../support/fakes.js';
 import { adminFirestore } from '../../support/isolatedProject.js';
 import { readCollection, readDocument } from '../../support/readDocuments.js';
-import { createServices } from '../support/fakeServices.js';
+import { callHandler } from '../support/callHandler.js';
 import { listObjectKeys } from '../support/listObjectKeys.js';
 import { findStoredValues } from './support/findStoredValues.js';
 
-const services = createServices(systemClock);
-const cloudFunctions = createFunctions(services);
-
-/** Runs a callable in this process, so that the scan covers only this file's project. */
-const callHandler = ({ uid }, name, data) =>
-  cloudFunctions[name].run({ auth: { uid, token: { auth_time: 0 } }, data });
-
 const deleteAccount = async user => {
   await callHandler(user, 'deleteMyData', { username: user.username });
-  await eraseAccount(services, user.uid);
+  await eraseAccount({ objectStore, clock: systemClock }, user.uid);
 };
 
 const uploadImage = async user => {

@@ -17,7 +17,7 @@ beforeEach(() => {
 
 const getWrongCode = code => (code === '000000' ? '000001' : '000000');
 
-const guessWrongly = async (code, attemptCount) => {
+const submitWrongCodes = async (code, attemptCount) => {
   for (let attempt = 0; attempt < attemptCount; attempt += 1) {
     await expectRefusal(verifyCode(client, email, getWrongCode(code)), 'signInCodeIncorrect');
   }
@@ -110,14 +110,14 @@ describe('verifySignInCode', () => {
 
   test('accepts the code after four wrong attempts', async () => {
     const code = await requestCode(client, email);
-    await guessWrongly(code, 4);
+    await submitWrongCodes(code, 4);
 
     expect(await verifyCode(client, email, code)).toMatchObject(TOKEN_RESPONSE);
   });
 
   test('refuses the code after five wrong attempts', async () => {
     const code = await requestCode(client, email);
-    await guessWrongly(code, 5);
+    await submitWrongCodes(code, 5);
 
     await expectRefusal(verifyCode(client, email, code), 'signInCodeExpired');
   });

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   arrangeFriendRequest,
   arrangeFriendship,
@@ -8,6 +7,7 @@ import {
 import { createUser } from '../../support/clients.js';
 import { expectRefusal } from '../../support/expectRefusal.js';
 import { readDocument } from '../../support/readDocuments.js';
+import { sendText } from '../support/messages.js';
 
 let blocker;
 let blocked;
@@ -17,15 +17,6 @@ const createUsers = async () => {
 };
 
 const blockUser = () => blocker.callFunction('blockUser', { userId: blocked.uid });
-
-const sendText = (sender, conversationId) =>
-  sender.callFunction('sendMessage', {
-    conversationId,
-    messageId: randomUUID(),
-    kind: 'text',
-    text: 'Hello',
-    lockDurationSec: 300,
-  });
 
 describe('after a friend is blocked', () => {
   let directId, groupId, blockedMessageId, ownMessageId;

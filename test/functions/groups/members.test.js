@@ -138,10 +138,13 @@ describe('leaveGroup', () => {
 
   test('passes the admin role to the longest-standing member', async () => {
     await addMember(admin, friend);
+    await adminFirestore
+      .doc(`conversations/${conversationId}`)
+      .update({ [`joinedAtByUserId.${friend.uid}`]: 0 });
 
     await leaveGroup(admin);
 
-    expect(await readGroup()).toMatchObject({ adminId: member.uid });
+    expect(await readGroup()).toMatchObject({ adminId: friend.uid });
   });
 
   test('changes nothing for a non-member', async () => {

@@ -1,9 +1,7 @@
 import fc from 'fast-check';
 
-import { systemClock } from '../../../functions/adapters/systemClock.js';
-import { createFunctions } from '../../../functions/createFunctions.js';
 import { adminAuth, adminFirestore } from '../../support/isolatedProject.js';
-import { createServices } from '../support/fakeServices.js';
+import { callHandler } from '../support/callHandler.js';
 import { arrangeChat, arrangeLockedMessage } from '../support/jobs.js';
 import { buildValidInputs, listCallableNames } from '../support/validInputs.js';
 
@@ -11,11 +9,6 @@ const SEED = 20270110;
 
 // deleteMyData refuses any wrong confirmation, however long, as a failed precondition.
 const REFUSAL_CODE_PATTERN = /^(invalid-argument|failed-precondition)$/;
-
-const cloudFunctions = createFunctions({
-  ...createServices(systemClock),
-  mailer: { send: async () => {} },
-});
 
 // No field of any callable accepts one of these.
 const malformedValue = fc.oneof(
@@ -46,20 +39,12 @@ const buildMalformedInput = input =>
       : []),
   );
 
-/** Runs the deployed handler in this process, where the test has a database of its own. */
-const callHandler = (name, userId, data) => {
-  const auth = {
-    uid: userId,
-    token: {
-      auth_time: Math.floor(Date.now() / 1000),
-      firebase: { sign_in_provider: 'anonymous' },
-    },
-  };
-  return cloudFunctions[name].run({ auth, data }).then(
+/** Resolves to 'ok', or to the code of the refusal. */
+const getOutcomeCode = (name, uid, data) =>
+  callHandler({ uid }, name, data).then(
     () => 'ok',
     error => error.code,
   );
-};
 
 /** A caller with an account, a friend and a locked message, and a well-formed input for `name`. */
 const arrangeCall = async name => {
@@ -95,7 +80,7 @@ test.each(INPUTS)('%s refuses malformed input and writes nothing', async name =>
 
   await fc.assert(
     fc.asyncProperty(buildMalformedInput(input), async data => {
-      expect(await callHandler(name, uid, data)).toMatch(REFUSAL_CODE_PATTERN);
+      expect(await getOutcomeCode(name, uid, data)).toMatch(REFUSAL_CODE_PATTERN);
     }),
     { seed: SEED, numRuns: 100 },
   );
@@ -110,7 +95,7 @@ test.each(INPUTS.filter(([, input]) => Object.keys(input).length > 0))(
 
     await fc.assert(
       fc.asyncProperty(replaceField(input, unusualText), async data => {
-        expect(await callHandler(name, uid, data)).not.toBe('internal');
+        expect(await getOutcomeCode(name, uid, data)).not.toBe('internal');
       }),
       { seed: SEED, numRuns: 30 },
     );

@@ -18,15 +18,25 @@ let report;
 
 beforeEach(async () => {
   mailer = { sendToOperator: jest.fn() };
-  const [reporter, reported] = await Promise.all([arrangeProfile(), arrangeProfile()]);
-  await createReport(
-    { clock },
-    { userId: reporter.uid, account: reporter, input: { userId: reported.uid, category: 'spam' } },
-  );
+  const [reporter, reported] = await Promise.all([
+    arrangeProfile(),
+    arrangeProfile({ displayName: '<b>$t(key)' }),
+  ]);
+  const input = { userId: reported.uid, category: 'spam', comment: 'First\nCategory: other' };
+  await createReport({ clock }, { userId: reporter.uid, account: reporter, input });
   [report] = (await adminFirestore.collection('reports').get()).docs;
 });
 
 afterEach(() => report.ref.delete());
+
+test.each([
+  ['the name as typed', 'Display name: <b>$t(key)'],
+  ["a comment's later lines indented", 'Comment: First\n    Category: other'],
+])('the mail has %s', async (_description, expectedText) => {
+  await mailReport({ clock, mailer }, report);
+
+  expect(mailer.sendToOperator.mock.calls[0][0].text).toContain(expectedText);
+});
 
 test('a report is mailed once the mail server recovers', async () => {
   await mailReport({ clock, mailer: failingMailer }, report);

@@ -76,6 +76,22 @@ describe.each([
   });
 });
 
+test.each([
+  ['en', 'New locked message from \u2068Ana\u2069 — unlocks in 2h'],
+  ['fr', expect.stringContaining('Nouveau message verrouillé')],
+])('the new-message push is written in locale %s', async (locale, expectedBody) => {
+  const { conversationId, sender, recipient } = await arrangeChat();
+  await arrangePreferences(recipient, { locale });
+  const { id: messageId } = await arrangeLockedMessage(
+    { conversationId, sender },
+    { unlockAt: UNLOCK_AT_MS + 7200000 },
+  );
+
+  expect(
+    await collectPushes(services => announceMessage(services, { conversationId, messageId })),
+  ).toMatchObject([{ title: 'Ana', body: expectedBody }]);
+});
+
 test('the unlock push carries the id that it shares with the local alert', async () => {
   const chat = await arrangeChat();
   const messageRef = await arrangeLockedMessage(chat, { unlockAt: UNLOCK_AT_MS });
