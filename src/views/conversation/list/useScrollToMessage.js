@@ -61,7 +61,7 @@ const useScrollToMessage = ({ conversationId, allRows, rowWindow, listRef, canLo
     // A row that has not been laid out has no offset, so this approaches it until it has one.
     const scrollToTarget = () => {
       failureRef.current = null;
-      listRef.current.scrollToIndex({ index, viewPosition: 0.6, animated: target.isAnimated });
+      listRef.current?.scrollToIndex({ index, viewPosition: 0.6, animated: target.isAnimated });
       const failure = failureRef.current;
       if (!failure) {
         setHighlightedId(target.isHighlighted ? target.messageId : null);

@@ -18,8 +18,8 @@ const queryReactions = (reactions, { startAt, endBefore = Infinity }) =>
 
 /**
  * Replaces the listeners and writes of one conversation with lists in memory. `update` replaces
- * lists and notifies the listeners. Writes are mocks that change nothing. Without `isOnline`, writes
- * stay pending, and listeners get no answer until `reconnect`.
+ * lists and notifies the listeners. Writes are mocks that change nothing. If `options.isOnline` is
+ * false, writes stay pending, and listeners get no answer until `reconnect`.
  */
 export const installFakeFirestore = (initialData, options) => {
   const data = { messages: [], reactions: [], receipts: [], typingIndicators: [], ...initialData };
