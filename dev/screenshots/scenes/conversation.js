@@ -221,7 +221,7 @@ export const scenes = {
     const { callFunction } = await signInAs(mira.uid);
     await callFunction('blockUser', { userId: ana.uid });
     const { page } = await showChat(openPhone, mira);
-    await page.getByText(t('conversation.readOnly.unblock')).waitFor();
+    await page.getByText(t('friends.actions.unblock')).waitFor();
   },
 
   deletedUser: async ({ openPhone, t }) => {

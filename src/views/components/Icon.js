@@ -8,7 +8,6 @@ const DIRECTIONAL_ICON_NAMES = new Set([
   'arrow-left',
   'chevron-left',
   'chevron-right',
-  'exit-to-app',
   'logout',
   'reply',
   'send',

@@ -27,7 +27,7 @@ const ReadOnlyNotice = ({ conversation, openSheet }) => {
       return {
         text: t('conversation.readOnly.blocked', { name }),
         action: {
-          label: t('conversation.readOnly.unblock'),
+          label: t('friends.actions.unblock'),
           onPress: () => dispatch(unblockUser(otherUserId)),
         },
       };

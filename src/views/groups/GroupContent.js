@@ -25,7 +25,7 @@ const GroupContent = ({ conversationId, children: renderGroup }) => {
           icon="account-group-outline"
           title={t('groups.unavailable.title')}
           description={t('groups.unavailable.description')}
-          action={{ label: t('groups.unavailable.action'), onPress: () => navigation.popToTop() }}
+          action={{ label: t('conversation.backToChats'), onPress: () => navigation.popToTop() }}
         />
       )}
     </SyncedContent>

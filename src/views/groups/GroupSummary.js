@@ -63,7 +63,7 @@ const GroupSummary = ({ group }) => {
         )}
         <MenuRow {...muteAction} />
         <MenuRow
-          icon="exit-to-app"
+          icon="logout"
           label={t('groups.leave.label')}
           isDestructive
           onPress={() => setDialogName('leave')}

@@ -63,7 +63,7 @@ const MemberPicker = ({ selection, header, submitLabel, onSubmit }) => {
           <View style={styles.header}>
             {filterText === '' && header}
             <SearchField
-              label={t('groups.picker.filter')}
+              label={t('chats.searchFriends')}
               value={filterText}
               onChangeText={setFilterText}
             />

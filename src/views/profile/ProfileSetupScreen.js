@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 
 import { cancelProfileSetup } from '../../redux/session/sessionThunks';
-import ConfirmDialog from '../components/ConfirmDialog';
+import DiscardDialog from '../components/DiscardDialog';
 import Header from '../components/Header';
 import Screen from '../components/Screen';
 import { AVATAR_EMOJIS } from './EmojiGrid';
@@ -28,12 +28,8 @@ const ProfileSetupScreen = () => {
         onBack={form.hasUnsavedChanges ? () => setIsConfirming(true) : returnToOnboarding}
       />
       <ProfileForm form={form} />
-      <ConfirmDialog
+      <DiscardDialog
         isOpen={isConfirming}
-        title={t('profile.discard.title')}
-        description={t('profile.discard.description')}
-        confirmLabel={t('profile.discard.confirm')}
-        cancelLabel={t('profile.discard.cancel')}
         onConfirm={returnToOnboarding}
         onClose={() => setIsConfirming(false)}
       />

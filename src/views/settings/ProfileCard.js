@@ -42,7 +42,7 @@ const ProfileCard = ({ profile }) => {
       </Touchable>
       <IconButton
         icon="qrcode"
-        label={t('settings.myQr')}
+        label={t('friends.myQr.title')}
         color="primary"
         onPress={() => navigation.navigate('MyQr')}
       />

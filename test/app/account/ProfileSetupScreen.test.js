@@ -99,7 +99,7 @@ test('asks before going back with unsaved input', async () => {
 
   await pressButton('Back');
 
-  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   expect(signOutOfAuth).not.toHaveBeenCalled();
 });
 
