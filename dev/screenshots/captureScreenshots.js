@@ -1,5 +1,6 @@
 /** npm run screenshots -- [<scene pattern>…] [--variant <pattern>] */
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -8,7 +9,7 @@ import { getLoopbackUrl } from '../ports.js';
 import { resolveFromRoot } from '../processes/paths.js';
 import { findChromium } from '../processes/prerequisites.js';
 import { runPackageCommand } from '../processes/runPackageCommand.js';
-import { runCommand, shutDown } from '../processes/shutdown.js';
+import { runCommand, shutDown, trackProcess } from '../processes/shutdown.js';
 import { startBackend } from '../processes/startBackend.js';
 import { selectVariants } from './variants.js';
 
@@ -19,11 +20,14 @@ const isBackendRunning = () =>
   );
 
 // The Firestore emulator slows down over many scenes, so each feature gets a backend of its own.
-const captureEachFeature = () => {
-  const exitCodes = readdirSync(resolveFromRoot('dev', 'screenshots', 'scenes')).map(file => {
+const captureEachFeature = async () => {
+  const exitCodes = [];
+  for (const file of readdirSync(resolveFromRoot('dev', 'screenshots', 'scenes'))) {
     const args = [...process.argv.slice(1), `${path.basename(file, '.js')}/`];
-    return spawnSync(process.execPath, args, { stdio: 'inherit' }).status;
-  });
+    const childProcess = trackProcess(spawn(process.execPath, args, { stdio: 'inherit' }));
+    const [exitCode] = await once(childProcess, 'exit');
+    exitCodes.push(exitCode);
+  }
   return exitCodes.every(exitCode => exitCode === 0) ? 0 : 1;
 };
 
@@ -35,7 +39,7 @@ runCommand(async () => {
   selectVariants(values.variant);
   findChromium();
   if (positionals.length === 0) {
-    await shutDown(captureEachFeature());
+    await shutDown(await captureEachFeature());
     return;
   }
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 
+import { MAX_BAR_FONT_SCALE } from '../assets/theme';
 import { selectIncomingRequestUserIds } from '../redux/friends/friendshipsSlice';
 import Badge from '../views/components/Badge';
 import Icon from '../views/components/Icon';
@@ -26,7 +27,11 @@ const TabButton = ({ icon, labelKey, isSelected, badgeCount, onPress }) => {
         <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
         <Badge count={badgeCount} style={styles.badge} />
       </View>
-      <Text variant="caption" color={color} maxFontSizeMultiplier={1.4} style={styles.label}>
+      <Text
+        variant="caption"
+        color={color}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.label}>
         {t(labelKey)}
       </Text>
     </Touchable>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { Portal } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useServices } from '../../AppContext';
@@ -8,7 +9,7 @@ import { selectUserId } from '../../redux/session/sessionSlice';
 import useOpenConversation from '../hooks/useOpenConversation';
 import BannerPresenter from './BannerPresenter';
 
-/** Shows in-app banners, and opens what a tapped banner or OS notification is about. */
+/** Shows in-app banners above any open sheet, and opens what a tapped banner or OS notification is about. */
 const NotificationHandler = () => {
   const { pushService } = useServices();
   const dispatch = useDispatch();
@@ -34,12 +35,14 @@ const NotificationHandler = () => {
 
   return (
     banner && (
-      <BannerPresenter
-        key={banner.id}
-        notification={banner}
-        onPress={() => openTarget(banner.data)}
-        onDismiss={() => dispatch(bannerDismissed(banner.id))}
-      />
+      <Portal>
+        <BannerPresenter
+          key={banner.id}
+          notification={banner}
+          onPress={() => openTarget(banner.data)}
+          onDismiss={() => dispatch(bannerDismissed(banner.id))}
+        />
+      </Portal>
     )
   );
 };
