@@ -96,6 +96,14 @@ export const scenes = {
     await recordVoiceNote(page, t);
   },
 
+  recordingInterrupted: async ({ openPhone, t }) => {
+    const { page, press, evaluate } = await openConversation(openPhone);
+    await press(t('composer.voice.record'));
+    await waitForRecording(page);
+    await evaluate(({ audioRecorder }) => audioRecorder.interrupt());
+    await page.getByText(t('composer.voice.interrupted')).waitFor();
+  },
+
   microphoneDenied: async ({ openPhone, t }) => {
     const { press } = await openConversation(openPhone, { permissions: { microphone: 'denied' } });
     await press(t('composer.voice.unavailable'));

@@ -25,7 +25,7 @@ const OverlayHost = ({ children }) => {
 
   return (
     <OverlayCountContext.Provider value={setOverlayCount}>
-      <ToastProvider isAtTop={overlayCount > 0}>
+      <ToastProvider hasOverlay={overlayCount > 0}>
         <Portal.Host>
           <View aria-hidden={overlayCount > 0} collapsable={false} style={styles.screens}>
             {children}

@@ -12,7 +12,7 @@ const TOAST_DURATION_MS = 4000;
 
 const ToastContext = createContext(null);
 
-/** Returns a function that shows a short text for a few seconds. */
+/** Returns `showToast(text, { isAtTop })`, which shows a short text for a few seconds. */
 export const useShowToast = () => useContext(ToastContext);
 
 /** Returns a function that shows the translated reason of an error as a toast. */
@@ -22,14 +22,15 @@ export const useShowError = () => {
   return useCallback(error => showToast(getErrorText(error)), [getErrorText, showToast]);
 };
 
-/** `isAtTop` keeps toasts clear of an open sheet or dialog. */
-const ToastProvider = ({ isAtTop, children }) => {
+/** While `hasOverlay`, every toast is at the top, clear of the sheet or dialog. */
+const ToastProvider = ({ hasOverlay, children }) => {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState({ id: 0, text: '', isVisible: false });
   useAnnouncement(toast.isVisible && toast.text);
 
   const showToast = useCallback(
-    text => setToast(({ id }) => ({ id: id + 1, text, isVisible: true })),
+    (text, { isAtTop } = {}) =>
+      setToast(({ id }) => ({ id: id + 1, text, isAtTop, isVisible: true })),
     [],
   );
 
@@ -42,7 +43,7 @@ const ToastProvider = ({ isAtTop, children }) => {
           visible={toast.isVisible}
           duration={TOAST_DURATION_MS}
           onDismiss={() => setToast(current => ({ ...current, isVisible: false }))}
-          wrapperStyle={[styles.wrapper, isAtTop && { top: insets.top }]}
+          wrapperStyle={[styles.wrapper, (hasOverlay || toast.isAtTop) && { top: insets.top }]}
           style={styles.toast}>
           <Text role="alert" variant="secondary" color="inverseOnSurface">
             {toast.text}

@@ -56,7 +56,8 @@ const useVoiceRecorder = conversationId => {
       }
       await dispatch(attachRecording(conversationId, recording, levels));
       if (notice) {
-        showToast(notice);
+        // At the bottom it would cover the recording's preview.
+        showToast(notice, { isAtTop: true });
       }
     });
 

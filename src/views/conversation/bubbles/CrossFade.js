@@ -29,11 +29,15 @@ const CrossFade = ({ cover, content, isFading, progress, isAlignedToEnd }) => {
     return () => resize.stop();
   }, [isFading, resizeProgress]);
 
+  // The height shrinks late and grows early, so that the row above stays clear of both layers.
+  const isShrinking = contentHeight < coverSize.height;
+
   const fadingStyles = isFading && {
     container: {
       height: resizeProgress.interpolate({
-        inputRange: [0, 1],
+        inputRange: isShrinking ? [0.5, 1] : [0, 0.5],
         outputRange: [coverSize.height, contentHeight ?? coverSize.height],
+        extrapolate: 'clamp',
       }),
     },
     content: [styles.fadingContent, { opacity: progress }],

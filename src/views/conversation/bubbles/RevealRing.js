@@ -30,7 +30,7 @@ const Burst = ({ progress, color }) => {
 
   return PARTICLE_INDEXES.map(index => {
     const isLarge = index % 2 === 0;
-    const travel = isLarge ? 22 : 14;
+    const travel = isLarge ? 10 : 7;
     const translateY = interpolate(
       [LOCK_OPENING_PROGRESS, RING_RADIUS],
       [0.7, RING_RADIUS + travel * 0.8],
