@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -61,14 +61,15 @@ const TypingRow = ({ conversationId }) => {
     return null;
   }
   return (
-    <Text
-      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-      variant="caption"
-      color="onSurfaceVariant"
-      numberOfLines={1}
-      style={[styles.row, { backgroundColor: colors.background }]}>
-      {getText()}
-    </Text>
+    <View style={[styles.row, { backgroundColor: colors.background }]}>
+      <Text
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        variant="caption"
+        color="onSurfaceVariant"
+        numberOfLines={1}>
+        {getText()}
+      </Text>
+    </View>
   );
 };
 
@@ -78,9 +79,9 @@ const styles = StyleSheet.create({
     bottom: 0,
     start: 0,
     end: 0,
-    minHeight: TYPING_ROW_HEIGHT,
+    height: TYPING_ROW_HEIGHT,
+    justifyContent: 'center',
     paddingHorizontal: 16,
-    paddingVertical: 4,
   },
 });
 
