@@ -115,3 +115,10 @@ export const watchTimeline = conversationId => (dispatch, getState) => {
 export const preloadTimeline = conversationId => dispatch => {
   setTimeout(dispatch(watchTimeline(conversationId)), PRELOAD_DURATION_MS);
 };
+
+/** For a touch that may become a scroll: it costs reads only while the device has no page. */
+export const preloadUncachedTimeline = conversationId => (dispatch, getState) => {
+  if (selectHistory(getState(), conversationId).startCursor === null) {
+    dispatch(preloadTimeline(conversationId));
+  }
+};

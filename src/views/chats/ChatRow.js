@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { selectConversationById } from '../../redux/conversations/conversationsSlice';
-import { preloadTimeline } from '../../redux/messages/watchTimeline';
+import { preloadTimeline, preloadUncachedTimeline } from '../../redux/messages/watchTimeline';
 import { getStartOfDay } from '../../time/calendar';
 import Avatar from '../components/Avatar';
 import Badge from '../components/Badge';
@@ -79,6 +79,7 @@ const ChatRow = ({
           </View>
         </View>
       }
+      onPressIn={() => dispatch(preloadUncachedTimeline(conversationId))}
       onPress={openChat}
       onLongPress={() => onOpenMenu(conversationId)}
       accessibilityActions={[{ name: 'openMenu', label: t('chats.options') }]}

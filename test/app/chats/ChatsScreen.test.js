@@ -5,6 +5,7 @@ import { createAppContext } from '../../../src/createAppContext';
 import * as settingsApi from '../../../src/firebase/conversationSettings';
 import { conversationsSlice } from '../../../src/redux/conversations/conversationsSlice';
 import { draftChanged } from '../../../src/redux/drafts/draftsSlice';
+import { pageReceived } from '../../../src/redux/messages/messagesSlice';
 import { outboxItemsAdded } from '../../../src/redux/outbox/outboxSlice';
 import { HOUR_MS, MINUTE_MS } from '../../../src/time/durations';
 import ChatsScreen from '../../../src/views/chats/ChatsScreen';
@@ -118,6 +119,28 @@ test('a press on a row requests its messages before the conversation renders', (
   fireEvent.press(screen.getByText('Ana'));
 
   expect(firestore.getListenerCount()).toBe(1);
+});
+
+test('a touch on a row requests its messages if the device has none', () => {
+  const firestore = installFakeFirestore();
+  renderScreen(ChatsScreen, createTestContext({ conversations: [createDirectConversation()] }));
+
+  fireEvent(screen.getByText('Ana'), 'pressIn');
+
+  expect(firestore.getListenerCount()).toBe(1);
+});
+
+test('a touch on a row requests nothing if the device has its messages', () => {
+  const firestore = installFakeFirestore();
+  const conversation = createDirectConversation();
+  const context = createTestContext({ conversations: [conversation] });
+  const page = { messages: [], startCursor: { createdAt: 0, id: '' }, hasOlderMessages: false };
+  context.store.dispatch(pageReceived({ conversationId: conversation.id, ...page }));
+  renderScreen(ChatsScreen, context);
+
+  fireEvent(screen.getByText('Ana'), 'pressIn');
+
+  expect(firestore.getListenerCount()).toBe(0);
 });
 
 test('keeps a refused send reachable after its conversation is gone', () => {
