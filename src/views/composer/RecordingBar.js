@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -9,7 +8,7 @@ import { SECOND_MS } from '../../time/durations';
 import Icon from '../components/Icon';
 import IconButton from '../components/IconButton';
 import Text from '../components/Text';
-import useReducedMotion from '../hooks/useReducedMotion';
+import usePulse from '../hooks/usePulse';
 import useTimeFormatter from '../hooks/useTimeFormatter';
 import Waveform from '../media/Waveform';
 import { CANCEL_DISTANCE } from './RecordButton';
@@ -24,21 +23,7 @@ const getLatestSamples = (levels, count) =>
 
 const BlinkingDot = () => {
   const { colors } = useTheme();
-  const isMotionReduced = useReducedMotion();
-  const [progress] = useState(() => new Animated.Value(0));
-
-  useEffect(() => {
-    if (isMotionReduced) {
-      return undefined;
-    }
-    const animation = Animated.loop(
-      Animated.timing(progress, { toValue: 1, duration: 1200, useNativeDriver: true }),
-    );
-    animation.start();
-    return () => animation.stop();
-  }, [isMotionReduced, progress]);
-
-  const opacity = progress.interpolate({ inputRange: [0, 0.5, 1], outputRange: [1, 0.25, 1] });
+  const opacity = usePulse({ restValue: 1, peakValue: 0.25, periodMs: 1200 });
   return <Animated.View style={[styles.dot, { backgroundColor: colors.primary, opacity }]} />;
 };
 

@@ -1,10 +1,9 @@
-import { useEffect, useState } from 'react';
-import { Animated, Easing } from 'react-native';
+import { Animated } from 'react-native';
 
 import { SECOND_MS } from '../../../time/durations';
 import CountdownRing from '../../components/CountdownRing';
 import useHasTimePassed from '../../hooks/useHasTimePassed';
-import useReducedMotion from '../../hooks/useReducedMotion';
+import usePulse from '../../hooks/usePulse';
 import useServerTime from '../../hooks/useServerTime';
 import useTimeFormatter from '../../hooks/useTimeFormatter';
 import CoverLayout, { COVER_RING_SIZE, CoverHeadline } from './CoverLayout';
@@ -24,27 +23,8 @@ const Countdown = ({ unlockAt, color }) => {
 };
 
 const Pulse = ({ startAt, children }) => {
-  const [progress] = useState(() => new Animated.Value(0));
-  const isMotionReduced = useReducedMotion();
-  const isPulsing = useHasTimePassed(startAt) && !isMotionReduced;
-
-  useEffect(() => {
-    if (!isPulsing) {
-      return undefined;
-    }
-    const animation = Animated.loop(
-      Animated.timing(progress, {
-        toValue: 1,
-        duration: SECOND_MS,
-        easing: Easing.inOut(Easing.quad),
-        useNativeDriver: true,
-      }),
-    );
-    animation.start();
-    return () => animation.reset();
-  }, [isPulsing, progress]);
-
-  const scale = progress.interpolate({ inputRange: [0, 0.5, 1], outputRange: [1, 1.1, 1] });
+  const isActive = useHasTimePassed(startAt);
+  const scale = usePulse({ restValue: 1, peakValue: 1.1, periodMs: SECOND_MS, isActive });
   return <Animated.View style={{ transform: [{ scale }] }}>{children}</Animated.View>;
 };
 
