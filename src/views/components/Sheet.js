@@ -10,6 +10,7 @@ import {
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_BAR_FONT_SCALE } from '../../assets/theme';
 import useReducedMotion from '../hooks/useReducedMotion';
 import Overlay from './Overlay';
 import Text from './Text';
@@ -59,7 +60,13 @@ const SheetPanel = ({ progress, title, isScrollable, onClose, children }) => {
       <View {...panHandlers}>
         <View style={[styles.handle, { backgroundColor: colors.outlineVariant }]} />
         {title && (
-          <Text role="heading" variant="heading" numberOfLines={2} isUserText style={styles.title}>
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={2}
+            isUserText
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.title}>
             {title}
           </Text>
         )}

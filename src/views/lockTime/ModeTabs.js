@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { MIN_TOUCH_TARGET } from '../../assets/theme';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_TARGET } from '../../assets/theme';
 import Text from '../components/Text';
 import Touchable from '../components/Touchable';
 
@@ -30,6 +30,7 @@ const ModeTabs = ({ selectedMode, onSelect }) => {
           ]}>
           <Text
             variant="label"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             color={mode === selectedMode ? 'onSurface' : 'onSurfaceVariant'}
             style={styles.label}>
             {t(`composer.picker.modes.${mode}`)}
