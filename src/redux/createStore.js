@@ -1,6 +1,7 @@
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 
 import { connectionSlice } from './connection/connectionSlice';
+import { muteChangeQueue } from './conversations/muteChangeQueue';
 import { draftsSlice } from './drafts/draftsSlice';
 import { playbackSlice } from './media/playbackSlice';
 import { messagesSlice } from './messages/messagesSlice';
@@ -25,6 +26,7 @@ const combinedReducer = combineSlices(
   playbackSlice,
   preferencesSlice,
   profilesSlice,
+  muteChangeQueue.slice,
   reactionChangeQueue.slice,
   reactionsSlice,
   receiptMarkQueue.slice,

@@ -1,4 +1,5 @@
 import { finishSendsInBackground } from '../connection/finishSendsInBackground';
+import { muteChangeQueue } from '../conversations/muteChangeQueue';
 import { persistDrafts } from '../drafts/persistDrafts';
 import { eraseDeletedMedia } from '../media/eraseDeletedMedia';
 import { persistMessages } from '../messages/persistMessages';
@@ -27,6 +28,7 @@ export const SESSION_TASKS = [
   eraseDeletedMedia,
   markReceiptsDelivered,
   receiptMarkQueue.persistWrites,
+  muteChangeQueue.persistWrites,
   reactionChangeQueue.persistWrites,
   runNotifications,
 ];

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { MAX_BAR_FONT_SCALE } from '../../assets/theme';
 import { selectConversationById } from '../../redux/conversations/conversationsSlice';
 import { preloadTimeline, preloadUncachedTimeline } from '../../redux/messages/watchTimeline';
 import { getStartOfDay } from '../../time/calendar';
@@ -22,7 +23,7 @@ const ActivityTime = ({ activityAt }) => {
   const startOfToday = useServerTime(getStartOfDay);
 
   return (
-    <Text variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={1.4}>
+    <Text variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
       {formatTimeOrDay(activityAt, startOfToday)}
     </Text>
   );
@@ -79,7 +80,7 @@ const ChatRow = ({
           </View>
         </View>
       }
-      onPressIn={() => dispatch(preloadUncachedTimeline(conversationId))}
+      onTouchStart={() => dispatch(preloadUncachedTimeline(conversationId))}
       onPress={openChat}
       onLongPress={() => onOpenMenu(conversationId)}
       accessibilityActions={[{ name: 'openMenu', label: t('chats.options') }]}

@@ -125,7 +125,7 @@ test('a touch on a row requests its messages if the device has none', () => {
   const firestore = installFakeFirestore();
   renderScreen(ChatsScreen, createTestContext({ conversations: [createDirectConversation()] }));
 
-  fireEvent(screen.getByText('Ana'), 'pressIn');
+  fireEvent(screen.getByText('Ana'), 'touchStart');
 
   expect(firestore.getListenerCount()).toBe(1);
 });
@@ -138,7 +138,7 @@ test('a touch on a row requests nothing if the device has its messages', () => {
   context.store.dispatch(pageReceived({ conversationId: conversation.id, ...page }));
   renderScreen(ChatsScreen, context);
 
-  fireEvent(screen.getByText('Ana'), 'pressIn');
+  fireEvent(screen.getByText('Ana'), 'touchStart');
 
   expect(firestore.getListenerCount()).toBe(0);
 });
