@@ -14,6 +14,24 @@ export async function* readPages(query, pageSize = PAGE_SIZE) {
   }
 }
 
+/**
+ * Like `readPages`, from a single request: a page costs no round trip, but can be as old as the
+ * request. The stream's backpressure bounds the memory.
+ */
+export async function* streamPages(query, pageSize) {
+  let page = [];
+  for await (const snapshot of query.stream()) {
+    page.push(snapshot);
+    if (page.length === pageSize) {
+      yield page;
+      page = [];
+    }
+  }
+  if (page.length > 0) {
+    yield page;
+  }
+}
+
 export const forEachPage = async (query, handlePage, pageSize) => {
   for await (const snapshots of readPages(query, pageSize)) {
     await handlePage(snapshots);

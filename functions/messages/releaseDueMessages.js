@@ -1,7 +1,7 @@
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
-import { readPages } from '../firestore/pages.js';
+import { streamPages } from '../firestore/pages.js';
 import { sleepUntil } from '../utilities/sleepUntil.js';
 import { loadPendingMessages, releaseMessages } from './releaseMessages.js';
 import { MESSAGE_PAGE_SIZE, PUSH_RETRY_DELAY_MS } from './unlockSettings.js';
@@ -40,7 +40,7 @@ export const releaseDueMessages = async (clock, pushQueue, untilMs) => {
     .where('unlockAt', '<=', Timestamp.fromMillis(untilMs))
     .orderBy('unlockAt');
 
-  for await (const snapshots of readPages(query, MESSAGE_PAGE_SIZE)) {
+  for await (const snapshots of streamPages(query, MESSAGE_PAGE_SIZE)) {
     await releaseOnTime(clock, pushQueue, await loadPendingMessages(snapshots));
   }
 };
