@@ -3,8 +3,6 @@ import { MINUTE_MS } from '../../time/durations';
 import { ownProfileFailed, selectUserId } from '../session/sessionSlice';
 import { profilesReceived, selectProfileById } from './profilesSlice';
 
-const PROFILE_FRESHNESS_MS = MINUTE_MS;
-
 export const storeProfiles =
   profiles =>
   (dispatch, _getState, { serverClock }) =>
@@ -21,15 +19,14 @@ export const watchOwnProfile =
     });
 
 /**
- * Fetches a profile unless the stored one is fresh, as soon as the server is reachable.
- * Returns a function that cancels the fetch.
+ * Fetches a profile unless the stored one is younger than `maxAgeMs`, as soon as the server is
+ * reachable. Returns a function that cancels the fetch.
  */
 export const loadProfile =
-  userId =>
+  (userId, { maxAgeMs = MINUTE_MS } = {}) =>
   (dispatch, getState, { firebase, serverClock }) => {
     const isFresh = () =>
-      serverClock.getNow() - selectProfileById(getState(), userId)?.fetchedAt <
-      PROFILE_FRESHNESS_MS;
+      Math.abs(serverClock.getNow() - selectProfileById(getState(), userId)?.fetchedAt) < maxAgeMs;
 
     if (isFresh() || userId === selectUserId(getState())) {
       return () => {};

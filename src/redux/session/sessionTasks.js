@@ -7,6 +7,7 @@ import { runNotifications } from '../notifications/runNotifications';
 import { runOutbox } from '../outbox/runOutbox';
 import { syncPreferences } from '../preferences/syncPreferences';
 import { watchOwnProfile } from '../profiles/profileThunks';
+import { refreshDepartedProfiles } from '../profiles/refreshDepartedProfiles';
 import { reactionChangeQueue } from '../reactions/reactionChanges';
 import { markReceiptsDelivered } from '../receipts/markReceiptsDelivered';
 import { receiptMarkQueue } from '../receipts/receiptMarkQueue';
@@ -19,6 +20,7 @@ export const SESSION_TASKS = [
   persistUserCache,
   watchOwnProfile,
   watchAccount,
+  refreshDepartedProfiles,
   syncUserCollections,
   syncPreferences,
   persistMessages,
