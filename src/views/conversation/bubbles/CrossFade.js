@@ -40,7 +40,16 @@ const CrossFade = ({ cover, content, isFading, progress, isAlignedToEnd }) => {
         extrapolate: 'clamp',
       }),
     },
-    content: [styles.fadingContent, { opacity: progress }],
+    content: [
+      styles.fadingContent,
+      {
+        opacity: progress.interpolate({
+          inputRange: [isShrinking ? 0 : 0.4, 1],
+          outputRange: [0, 1],
+          extrapolate: 'clamp',
+        }),
+      },
+    ],
     cover: [
       styles.fadingCover,
       isAlignedToEnd ? styles.atEnd : styles.atStart,
