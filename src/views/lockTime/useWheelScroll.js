@@ -42,12 +42,10 @@ const useWheelScroll = (selectedIndex, chooseIndex) => {
   });
 
   const handleScrollEnd = useEffectEvent(() => {
-    if (isAnimatingRef.current) {
-      // The wheel's own animation has stalled, which must not change the selection.
-      jumpToSelection();
-    } else {
-      scrollToIndex(centeredIndex === selectedIndex ? selectedIndex : chooseIndex(centeredIndex));
-    }
+    // A pause in the wheel's own animation must not change the selection. Jumping to it instead
+    // would let the rest of that animation overshoot.
+    const isUserChoice = !isAnimatingRef.current && centeredIndex !== selectedIndex;
+    scrollToIndex(isUserChoice ? chooseIndex(centeredIndex) : selectedIndex);
   });
 
   useEffect(() => handleSelectionChange(), [selectedIndex]);

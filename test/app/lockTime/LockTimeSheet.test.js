@@ -33,10 +33,15 @@ const pressOption = (wheelName, text) => fireEvent.press(getOption(wheelName, te
 const confirm = () => fireEvent.press(screen.getByRole('button', { name: 'Set lock time' }));
 const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
+const emitScroll = (name, index) =>
+  fireEvent.scroll(getWheel(name).findByType(ScrollView), {
+    nativeEvent: { contentOffset: { y: index * ROW_HEIGHT } },
+  });
+
 const scrollWheel = async (name, index) => {
   const scrollView = getWheel(name).findByType(ScrollView);
   fireEvent(scrollView, 'scrollBeginDrag');
-  fireEvent.scroll(scrollView, { nativeEvent: { contentOffset: { y: index * ROW_HEIGHT } } });
+  emitScroll(name, index);
   fireEvent(scrollView, 'scrollEndDrag');
   await advanceTime(SECOND_MS);
 };
@@ -84,6 +89,18 @@ describe('a duration', () => {
     await scrollWheel('Hours', 49);
 
     expect(getWheel('Hours')).toHaveAccessibilityValue({ text: '48 h' });
+  });
+
+  test('an animation that pauses twice on its way keeps the tapped row selected', async () => {
+    renderPicker();
+    pressOption('Hours', '7 h');
+
+    emitScroll('Hours', 3);
+    await advanceTime(SECOND_MS);
+    emitScroll('Hours', 5);
+    await advanceTime(SECOND_MS);
+
+    expect(getWheel('Hours')).toHaveAccessibilityValue({ text: '7 h' });
   });
 
   test('choosing 0 hours raises the minutes to the minimum', () => {
