@@ -82,9 +82,8 @@ const runTests = async (filters, isRealtime) => {
   }
   if (files.some(file => BACKEND_FILE_PATTERN.test(file))) {
     console.log('Starting the emulators…');
-    // Functions tests race concurrent calls, which a single worker would serialize.
-    const hasSingleWorker = !jestFiles.some(file => file.startsWith('test/functions/'));
-    await startBackend(TEST_PORT_OFFSET, { hasSingleWorker });
+    // The realtime tests make few calls, and run beside the other checks in CI.
+    await startBackend(TEST_PORT_OFFSET, { hasSingleWorker: isRealtime });
   }
 
   const results = [];

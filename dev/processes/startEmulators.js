@@ -42,6 +42,7 @@ const writeConfiguration = (stateDirectory, ports) => {
  *
  * The emulator starts a process (2 s, 150 MB) for each function and each concurrent call.
  * `hasSingleWorker` selects its debug mode instead, where one process runs all calls in sequence.
+ * Under load, that mode can deliver a call to the previous call's function.
  */
 export const startEmulators = (portOffset, { hasSingleWorker }) => {
   const ports = getPorts(portOffset);
