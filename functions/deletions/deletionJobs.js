@@ -4,17 +4,36 @@ import { forEachPage } from '../firestore/pages.js';
 import { logFailure } from '../utilities/logFailure.js';
 import { eraseAccount } from './eraseAccount.js';
 import { eraseConversation } from './eraseConversation.js';
+import { eraseBlockedSenderReceipts, eraseFormerMemberReceipts } from './erasePendingReceipts.js';
 
 /** Longer than the first pass and any callable can run. */
 export const FINAL_PASS_DELAY_MS = 10 * 60 * 1000;
 
-const ERASE_BY_JOB_TYPE = { account: eraseAccount, conversation: eraseConversation };
+// Receipts need no final pass: announceMessage removes those of a send that was in flight.
+const JOB_TYPES = {
+  account: {
+    erase: (services, { targetId }) => eraseAccount(services, targetId),
+    needsFinalPass: true,
+  },
+  conversation: {
+    erase: (services, { targetId }) => eraseConversation(services, targetId),
+    needsFinalPass: true,
+  },
+  memberReceipts: {
+    erase: (_services, { targetId, userId }) => eraseFormerMemberReceipts(targetId, userId),
+    needsFinalPass: false,
+  },
+  blockReceipts: {
+    erase: (_services, { targetId, userId }) => eraseBlockedSenderReceipts(targetId, userId),
+    needsFinalPass: false,
+  },
+};
 
 /** Returns whether the pass completed. A failed job stays stored for a later pass. */
 const runPass = async (services, job) => {
   const { type, targetId } = job.data();
   try {
-    await ERASE_BY_JOB_TYPE[type](services, targetId);
+    await JOB_TYPES[type].erase(services, job.data());
     return true;
   } catch (error) {
     logFailure('deletionJob', error, { jobId: job.id, type, targetId });
@@ -24,8 +43,13 @@ const runPass = async (services, job) => {
 
 /** The first pass, which starts as soon as the job is created. */
 export const runDeletionJob = async (services, job) => {
-  if (await runPass(services, job)) {
+  if (!(await runPass(services, job))) {
+    return;
+  }
+  if (JOB_TYPES[job.get('type')].needsFinalPass) {
     await job.ref.update({ erasedAt: Timestamp.fromMillis(services.clock.now()) });
+  } else {
+    await job.ref.delete();
   }
 };
 

@@ -1,6 +1,9 @@
 import { getFirestore } from 'firebase-admin/firestore';
 
-/** `job` is `{ type: 'account' | 'conversation', targetId, createdAt }`. */
+/**
+ * `job` is `{ type, targetId, createdAt }`, with a type that deletionJobs.js lists. A job for
+ * pending receipts also has the `userId` whose receipts it deletes.
+ */
 export const enqueueDeletionJob = (transaction, job) =>
   transaction.create(getFirestore().collection('deletionJobs').doc(), { ...job, erasedAt: null });
 

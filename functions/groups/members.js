@@ -2,8 +2,10 @@ import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 
 import { assertOtherUser } from '../accounts/userChecks.js';
 import { createRefusal } from '../callables/createRefusal.js';
-import { enqueueConversationDeletion } from '../deletions/enqueueDeletionJob.js';
-import { deleteMatches } from '../firestore/pages.js';
+import {
+  enqueueConversationDeletion,
+  enqueueDeletionJob,
+} from '../deletions/enqueueDeletionJob.js';
 import {
   getConversationRef,
   getConversationSettingsRef,
@@ -62,28 +64,27 @@ const writeMemberRemoval = (transaction, group, userId, now) => {
     memberIds: remainingIds,
     joinedAtByUserId: Object.fromEntries(remainingIds.map(id => [id, joinedAtByUserId[id]])),
   });
+  enqueueDeletionJob(transaction, {
+    type: 'memberReceipts',
+    targetId: group.id,
+    userId,
+    createdAt: now,
+  });
 };
 
 /**
  * Ends the membership of `userId` once `authorize(groupSnapshot)` has passed. It succeeds for a
- * former member too, so that a retry finishes the removal of their pending receipts.
+ * former member too, so that a retry is safe.
  */
-const endMembership = async (clock, { conversationId, userId }, authorize) => {
-  const groupRef = getConversationRef(conversationId);
-
-  await getFirestore().runTransaction(async transaction => {
-    const group = await transaction.get(groupRef);
+const endMembership = (clock, { conversationId, userId }, authorize) =>
+  getFirestore().runTransaction(async transaction => {
+    const group = await transaction.get(getConversationRef(conversationId));
     authorize?.(group);
     if (group.get('memberIds')?.includes(userId)) {
       assertGroup(group);
       writeMemberRemoval(transaction, group, userId, Timestamp.fromMillis(clock.now()));
     }
   });
-
-  await deleteMatches(
-    groupRef.collection('receipts').where('userId', '==', userId).where('revealedAt', '==', null),
-  );
-};
 
 export const removeMember = ({ clock }, { userId: adminId, input }) => {
   assertOtherUser(adminId, input.userId);

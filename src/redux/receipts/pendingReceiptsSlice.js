@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { getReceiptId } from '../../../functions/shared/ids.js';
+import { selectBlocksByUserId } from '../friends/blocksSlice';
 import { selectUserId } from '../session/sessionSlice';
 import { createSyncedSlice } from '../sync/createSyncedSlice';
 import { selectMarkedTimesByReceiptId } from './receiptMarksSlice';
@@ -10,15 +11,18 @@ export const pendingReceiptsSlice = createSyncedSlice('pendingReceipts');
 
 export const selectServerReceiptsById = state => state.pendingReceipts.byId;
 
-/** Includes the timestamps that this device has set and the server may not have yet. */
+/**
+ * Includes the timestamps that this device has set and the server may not have yet. Excludes the
+ * receipts for a blocked user's messages, which the server deletes only after the block.
+ */
 export const selectPendingReceipts = createSelector(
-  [state => state.pendingReceipts.list, selectMarkedTimesByReceiptId],
-  (receipts, timesByReceiptId) =>
+  [state => state.pendingReceipts.list, selectMarkedTimesByReceiptId, selectBlocksByUserId],
+  (receipts, timesByReceiptId, blocksByUserId) =>
     receipts
       .map(receipt =>
         receipt.id in timesByReceiptId ? { ...receipt, ...timesByReceiptId[receipt.id] } : receipt,
       )
-      .filter(({ revealedAt }) => revealedAt === null),
+      .filter(({ revealedAt, senderId }) => revealedAt === null && !blocksByUserId[senderId]),
 );
 
 const selectPendingReceiptsById = createSelector(

@@ -184,6 +184,14 @@ describe('a blocked member', () => {
     expect(screen.getAllByText('From someone you blocked')).toHaveLength(2);
   });
 
+  test('causes no unread divider before the server has deleted the receipt', async () => {
+    const message = createGroupMessage('Rude', { senderId: YUSUF.id });
+
+    await renderGroup({ blocks, messages: [message], pendingReceipts: [createReceipt(message)] });
+
+    expect(screen.queryByText('1 unread message')).toBeNull();
+  });
+
   test('has no visible reaction', async () => {
     const message = createGroupMessage('Hi');
     const reactions = [createReaction(message, ANA, '👍'), createReaction(message, YUSUF, '👍')];

@@ -8,6 +8,7 @@ import { createUser } from '../../support/clients.js';
 import { expectRefusal } from '../../support/expectRefusal.js';
 import { readDocument } from '../../support/readDocuments.js';
 import { sendText } from '../support/messages.js';
+import { ERASURE_TEST_TIMEOUT_MS, waitForErasure } from '../support/waitForErasure.js';
 
 let blocker;
 let blocked;
@@ -31,7 +32,8 @@ describe('after a friend is blocked', () => {
     blockedMessageId = await arrangeMessage({ conversationId: groupId, sender: blocked });
     ownMessageId = await arrangeMessage({ conversationId: groupId, sender: blocker });
     await blockUser();
-  });
+    await waitForErasure(blocked.uid);
+  }, ERASURE_TEST_TIMEOUT_MS);
 
   test('the friendship is gone', async () => {
     expect(await readDocument(`friendships/${directId}`)).toBeUndefined();

@@ -104,15 +104,20 @@ describe('removeMember', () => {
     );
   });
 
-  test("removes the member's pending receipts", async () => {
-    const messageId = await arrangeMessage({ conversationId, sender: admin });
+  test(
+    "removes the member's pending receipts",
+    async () => {
+      const messageId = await arrangeMessage({ conversationId, sender: admin });
 
-    await removeMember(admin, member);
+      await removeMember(admin, member);
 
-    expect(
-      await readDocument(`conversations/${conversationId}/receipts/${messageId}_${member.uid}`),
-    ).toBeUndefined();
-  });
+      await waitForErasure(conversationId);
+      expect(
+        await readDocument(`conversations/${conversationId}/receipts/${messageId}_${member.uid}`),
+      ).toBeUndefined();
+    },
+    ERASURE_TEST_TIMEOUT_MS,
+  );
 
   test('succeeds again after a lost response', async () => {
     await removeMember(admin, member);
