@@ -1,7 +1,7 @@
 rules_version = '2';
 
 // Paths without a match are closed to clients: usernames, message content, reports, signInCodes,
-// rateLimits, uploadClaims, mediaRemovals, sessionRevocations and deletionJobs.
+// rateLimits, uploadClaims, mediaRemovals, sessionRevocations, deletionJobs and deviceLists.
 service cloud.firestore {
   match /databases/{database}/documents {
     // An ID token stays valid for up to an hour after its session is revoked or its account is

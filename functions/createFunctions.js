@@ -4,6 +4,7 @@ import { createFriendFunctions } from './friends/createFriendFunctions.js';
 import { createGroupFunctions } from './groups/createGroupFunctions.js';
 import { createMediaFunctions } from './media/createMediaFunctions.js';
 import { createMessageFunctions } from './messages/createMessageFunctions.js';
+import { createNotificationFunctions } from './notifications/createNotificationFunctions.js';
 import { createReportFunctions } from './reports/createReportFunctions.js';
 
 /**
@@ -23,5 +24,6 @@ export const createFunctions = services => ({
   ...createGroupFunctions(services),
   ...createMediaFunctions(services),
   ...createMessageFunctions(services),
+  ...createNotificationFunctions(),
   ...createReportFunctions(services),
 });

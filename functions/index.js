@@ -43,6 +43,7 @@ export const {
   mailNewReport,
   mailPendingReports,
   notifyFriendRequest,
+  rebuildDeviceList,
   removeFriend,
   removeMember,
   renameGroup,

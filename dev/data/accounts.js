@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
+import { rebuildDeviceList } from '../../functions/notifications/deviceLists.js';
 
 const createRandomHex = byteCount => randomBytes(byteCount).toString('hex');
 
@@ -45,12 +46,13 @@ export const arrangeAccount = async ({
   };
 };
 
-/** Registers a device, and returns its push token. */
+/** Registers a device without waiting for its trigger, and returns its push token. */
 export const arrangeDevice = async user => {
   const pushToken = `token-${randomUUID()}`;
   await getFirestore()
     .doc(`users/${user.uid}/devices/${randomUUID()}`)
     .set({ pushToken, platform: 'ios', lastSeenAt: Timestamp.now() });
+  await rebuildDeviceList(user.uid);
   return pushToken;
 };
 

@@ -4,6 +4,7 @@ import { getAuth } from 'firebase-admin/auth';
 
 import { deleteMatches } from '../firestore/pages.js';
 import { getSessionRevocationRef, getUserRef } from '../firestore/references.js';
+import { rebuildDeviceList } from '../notifications/deviceLists.js';
 
 const PASSWORD_SIZE_BYTES = 32;
 
@@ -22,4 +23,5 @@ export const revokeCredentials = async (clock, userId) => {
   await getAuth().revokeRefreshTokens(userId);
   await getSessionRevocationRef(userId).set({ validAfterSec }, { merge: true });
   await deleteMatches(getUserRef(userId).collection('devices'));
+  await rebuildDeviceList(userId);
 };

@@ -7,6 +7,7 @@ import { getUserRef } from '../firestore/references.js';
 import { leaveGroup } from '../groups/members.js';
 import { removeUserMedia } from '../media/removeUserMedia.js';
 import { eraseMessages } from '../messages/eraseMessages.js';
+import { rebuildDeviceList } from '../notifications/deviceLists.js';
 import { splitIntoChunks } from '../utilities/splitIntoChunks.js';
 import { enqueueConversationDeletion } from './enqueueDeletionJob.js';
 
@@ -78,6 +79,7 @@ export const eraseAccount = async ({ objectStore, clock }, userId) => {
   for (const collectionId of PRIVATE_COLLECTION_IDS) {
     await deleteMatches(getUserRef(userId).collection(collectionId));
   }
+  await rebuildDeviceList(userId);
   await deleteMatches(
     firestore.collection('friendships').where('userIds', 'array-contains', userId),
   );

@@ -4,6 +4,9 @@ import { getPairId } from '../shared/ids.js';
 
 export const getUserRef = userId => getFirestore().doc(`users/${userId}`);
 
+export const getDeviceRef = (userId, deviceId) =>
+  getFirestore().doc(`users/${userId}/devices/${deviceId}`);
+
 export const getConversationSettingsRef = (userId, conversationId) =>
   getFirestore().doc(`users/${userId}/conversationSettings/${conversationId}`);
 

@@ -1,3 +1,5 @@
+import { getFirestore } from 'firebase-admin/firestore';
+
 import { logFailure } from '../utilities/logFailure.js';
 
 const RETRY_DELAYS_MS = [250, 1000];
@@ -14,27 +16,31 @@ const sendWithRetries = async (services, token, push, retryDelaysMs) => {
   }
 };
 
-// The precondition keeps a document in which the app has since stored a new token.
-const removeDevice = deviceSnapshot =>
-  deviceSnapshot.ref
-    .delete({ lastUpdateTime: deviceSnapshot.updateTime })
-    .catch(error => logFailure('removeDevice', error, { devicePath: deviceSnapshot.ref.path }));
+/** Keeps a device document in which the app has since stored a new token. */
+const removeDevice = ({ ref, pushToken }) =>
+  getFirestore()
+    .runTransaction(async transaction => {
+      if ((await transaction.get(ref)).get('pushToken') === pushToken) {
+        transaction.delete(ref);
+      }
+    })
+    .catch(error => logFailure('removeDevice', error, { devicePath: ref.path }));
 
 /**
  * Sends `push` ({ title, body, data }) to one device, and removes the device if its token is
  * invalid. Never rejects: it resolves to false when the push is worth trying again later.
  */
-export const sendPush = async (services, deviceSnapshot, push) => {
+export const sendPush = async (services, device, push) => {
   try {
-    await sendWithRetries(services, deviceSnapshot.get('pushToken'), push, RETRY_DELAYS_MS);
+    await sendWithRetries(services, device.pushToken, push, RETRY_DELAYS_MS);
     return true;
   } catch (error) {
     if (error.isTokenInvalid) {
-      await removeDevice(deviceSnapshot);
+      await removeDevice(device);
       return true;
     }
     logFailure('sendPush', error, {
-      devicePath: deviceSnapshot.ref.path,
+      devicePath: device.ref.path,
       notificationId: push.data.notificationId,
     });
     return false;

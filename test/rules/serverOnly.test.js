@@ -14,6 +14,7 @@ describe.each([
   'mediaRemovals',
   'sessionRevocations',
   'deletionJobs',
+  'deviceLists',
   'unknownCollection',
 ])('%s', collectionId => {
   test('a user cannot read a document', () =>

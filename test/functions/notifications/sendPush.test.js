@@ -14,18 +14,18 @@ const PUSH = { title: 'Ana', body: 'Hello', data: { notificationId: 'id' } };
 const services = { ...createDevDependencies(ports), clock: createInstantClock(0) };
 const deviceRef = adminFirestore.doc('users/ana/devices/phone');
 let token;
-let deviceSnapshot;
+let device;
 
 beforeEach(async () => {
   token = randomUUID();
   await deviceRef.set({ pushToken: token });
-  deviceSnapshot = await deviceRef.get();
+  device = { ref: deviceRef, pushToken: token };
 });
 
 test('a push that the gateway refuses twice is sent by the third attempt', async () => {
   await failPushes(token, { count: 2 });
 
-  await sendPush(services, deviceSnapshot, PUSH);
+  await sendPush(services, device, PUSH);
 
   expect(await listPushes(token)).toMatchObject([PUSH]);
 });
@@ -33,13 +33,13 @@ test('a push that the gateway refuses twice is sent by the third attempt', async
 test('a push that the gateway refuses three times is reported as unsent', async () => {
   await failPushes(token, { count: 3 });
 
-  expect(await sendPush(services, deviceSnapshot, PUSH)).toBe(false);
+  expect(await sendPush(services, device, PUSH)).toBe(false);
 });
 
 test('a device with an invalid token is removed', async () => {
   await failPushes(token, { status: 410 });
 
-  await sendPush(services, deviceSnapshot, PUSH);
+  await sendPush(services, device, PUSH);
 
   expect((await deviceRef.get()).exists).toBe(false);
 });
@@ -48,7 +48,7 @@ test('a device that has replaced its invalid token is kept', async () => {
   await failPushes(token, { status: 410 });
   await deviceRef.set({ pushToken: 'replacement' });
 
-  await sendPush(services, deviceSnapshot, PUSH);
+  await sendPush(services, device, PUSH);
 
   expect((await deviceRef.get()).get('pushToken')).toBe('replacement');
 });
