@@ -1,16 +1,13 @@
 import { saveReceiptTime } from '../../firebase/receipts';
-import { selectUserId } from '../session/sessionSlice';
 import { watchState } from '../watchState';
-import { selectPendingReceipts } from './pendingReceiptsSlice';
+import { selectIncomingReceipts } from './selectIncomingReceipts';
 
-/** Sets `deliveredAt` on the pending receipts that lack it, except those in `writtenIds`. */
+/** Sets `deliveredAt` on the incoming receipts that lack it, except those in `writtenIds`. */
 export const markPendingReceiptsDelivered =
   (writtenIds = new Set()) =>
   (_dispatch, getState, { firebase }) => {
-    const userId = selectUserId(getState());
-    const receipts = selectPendingReceipts(getState()).filter(
-      ({ id, senderId, deliveredAt }) =>
-        deliveredAt === null && senderId !== userId && !writtenIds.has(id),
+    const receipts = selectIncomingReceipts(getState()).filter(
+      ({ id, deliveredAt }) => deliveredAt === null && !writtenIds.has(id),
     );
     receipts.forEach(({ id }) => writtenIds.add(id));
     // One write each: a batch would fail whole if another device had set one of the times.
@@ -20,6 +17,6 @@ export const markPendingReceiptsDelivered =
 export const markReceiptsDelivered = () => dispatch => {
   const writtenIds = new Set();
   return dispatch(
-    watchState(selectPendingReceipts, () => dispatch(markPendingReceiptsDelivered(writtenIds))),
+    watchState(selectIncomingReceipts, () => dispatch(markPendingReceiptsDelivered(writtenIds))),
   );
 };

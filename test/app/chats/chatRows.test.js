@@ -51,6 +51,15 @@ describe('unread count', () => {
     expect(getRows(AT_UNLOCK, collections)[0].unreadCount).toBe(0);
   });
 
+  test('excludes a message from before the user rejoined', () => {
+    const collections = {
+      conversations: [{ ...conversation, joinedAtByUserId: { [MIRA.id]: 200, [ANA.id]: 0 } }],
+      pendingReceipts: [createReceipt(message)],
+    };
+
+    expect(getRows(AT_UNLOCK, collections)[0].unreadCount).toBe(0);
+  });
+
   test('is cleared by "Mark as read" until the next unlock', () => {
     const collections = {
       pendingReceipts: [createReceipt(message)],
