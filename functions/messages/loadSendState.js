@@ -4,10 +4,14 @@ import { getDocuments } from '../firestore/getDocuments.js';
 import { getConversationRef, getMessageRef } from '../firestore/references.js';
 import { getUploadClaimRef } from '../media/mediaKeys.js';
 
+// The limit bounds the cost of a send. announceMessage removes the receipts of further blockers.
+export const MAX_BLOCKER_COUNT = 50;
+
 const loadBlockerIds = async userId => {
   const { docs } = await getFirestore()
     .collectionGroup('blocks')
     .where('blockedId', '==', userId)
+    .limit(MAX_BLOCKER_COUNT)
     .get();
   return docs.map(block => block.get('blockerId'));
 };
