@@ -1,6 +1,7 @@
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { logFailure } from '../utilities/logFailure.js';
+import { rebuildDeviceList } from './deviceLists.js';
 
 const RETRY_DELAYS_MS = [250, 1000];
 
@@ -17,14 +18,15 @@ const sendWithRetries = async (services, token, push, retryDelaysMs) => {
 };
 
 /** Keeps a device document in which the app has since stored a new token. */
-const removeDevice = ({ ref, pushToken }) =>
-  getFirestore()
-    .runTransaction(async transaction => {
-      if ((await transaction.get(ref)).get('pushToken') === pushToken) {
-        transaction.delete(ref);
-      }
-    })
-    .catch(error => logFailure('removeDevice', error, { devicePath: ref.path }));
+const removeDevice = async ({ ref, pushToken }) => {
+  await getFirestore().runTransaction(async transaction => {
+    if ((await transaction.get(ref)).get('pushToken') === pushToken) {
+      transaction.delete(ref);
+    }
+  });
+  // A list that is out of date has no document to delete, and so gets no trigger.
+  await rebuildDeviceList(ref.parent.parent.id);
+};
 
 /**
  * Sends `push` ({ title, body, data }) to one device, and removes the device if its token is
@@ -36,7 +38,9 @@ export const sendPush = async (services, device, push) => {
     return true;
   } catch (error) {
     if (error.isTokenInvalid) {
-      await removeDevice(device);
+      await removeDevice(device).catch(removalError =>
+        logFailure('removeDevice', removalError, { devicePath: device.ref.path }),
+      );
       return true;
     }
     logFailure('sendPush', error, {

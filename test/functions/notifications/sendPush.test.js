@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { createDevDependencies } from '../../../dev/functions/createDevDependencies.js';
+import {
+  loadDeviceLists,
+  rebuildDeviceList,
+} from '../../../functions/notifications/deviceLists.js';
 import { sendPush } from '../../../functions/notifications/sendPush.js';
 import { ports } from '../../support/environment.js';
 import { failPushes, listPushes } from '../../support/fakes.js';
@@ -18,7 +22,7 @@ let device;
 
 beforeEach(async () => {
   token = randomUUID();
-  await deviceRef.set({ pushToken: token });
+  await deviceRef.set({ pushToken: token, lastSeenAt: new Date() });
   device = { ref: deviceRef, pushToken: token };
 });
 
@@ -51,4 +55,14 @@ test('a device that has replaced its invalid token is kept', async () => {
   await sendPush(services, device, PUSH);
 
   expect((await deviceRef.get()).get('pushToken')).toBe('replacement');
+});
+
+test('an invalid token leaves a list that is out of date', async () => {
+  await failPushes(token, { status: 410 });
+  await rebuildDeviceList('ana');
+  await deviceRef.delete();
+
+  await sendPush(services, device, PUSH);
+
+  expect(await loadDeviceLists(['ana'])).toEqual([[]]);
 });
