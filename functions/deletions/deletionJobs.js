@@ -1,6 +1,8 @@
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 
 import { forEachPage } from '../firestore/pages.js';
+import { getMessageRef } from '../firestore/references.js';
+import { eraseReactions } from '../messages/eraseMessages.js';
 import { logFailure } from '../utilities/logFailure.js';
 import { eraseAccount } from './eraseAccount.js';
 import { eraseConversation } from './eraseConversation.js';
@@ -9,7 +11,8 @@ import { eraseBlockedSenderReceipts, eraseFormerMemberReceipts } from './erasePe
 /** Longer than the first pass and any callable can run. */
 export const FINAL_PASS_DELAY_MS = 10 * 60 * 1000;
 
-// Receipts need no final pass: announceMessage removes those of a send that was in flight.
+// A final pass erases what requests in flight wrote after the first. Receipts need none, because
+// announceMessage removes late ones, and the rules refuse a late reaction.
 const JOB_TYPES = {
   account: {
     erase: (services, { targetId }) => eraseAccount(services, targetId),
@@ -25,6 +28,11 @@ const JOB_TYPES = {
   },
   blockReceipts: {
     erase: (_services, { targetId, userId }) => eraseBlockedSenderReceipts(targetId, userId),
+    needsFinalPass: false,
+  },
+  reactions: {
+    erase: (_services, { targetId, messageId }) =>
+      eraseReactions([getMessageRef(targetId, messageId)]),
     needsFinalPass: false,
   },
 };

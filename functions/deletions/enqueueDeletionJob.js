@@ -1,11 +1,11 @@
 import { getFirestore } from 'firebase-admin/firestore';
 
 /**
- * `job` is `{ type, targetId, createdAt }`, with a type that deletionJobs.js lists. A job for
- * pending receipts also has the `userId` whose receipts it deletes.
+ * Adds `job` to `writer`, a transaction or a batch. `job` is `{ type, targetId, createdAt }`, and
+ * any other field that its type reads in deletionJobs.js.
  */
-export const enqueueDeletionJob = (transaction, job) =>
-  transaction.create(getFirestore().collection('deletionJobs').doc(), { ...job, erasedAt: null });
+export const enqueueDeletionJob = (writer, job) =>
+  writer.create(getFirestore().collection('deletionJobs').doc(), { ...job, erasedAt: null });
 
 /** Deletes a conversation, and enqueues the job that erases its messages and media. */
 export const enqueueConversationDeletion = (transaction, conversationRef, createdAt) => {

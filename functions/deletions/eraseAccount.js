@@ -6,7 +6,7 @@ import { deleteMatches, forEachPage, PAGE_SIZE, updateMatches } from '../firesto
 import { getUserRef } from '../firestore/references.js';
 import { leaveGroup } from '../groups/members.js';
 import { removeUserMedia } from '../media/removeUserMedia.js';
-import { eraseMessages } from '../messages/eraseMessages.js';
+import { eraseMessages, eraseReactions } from '../messages/eraseMessages.js';
 import { rebuildDeviceList } from '../notifications/deviceLists.js';
 import { splitIntoChunks } from '../utilities/splitIntoChunks.js';
 import { enqueueConversationDeletion } from './enqueueDeletionJob.js';
@@ -54,6 +54,7 @@ const eraseSentMessages = (objectStore, userId) =>
       .select(),
     async page => {
       for (const messages of splitIntoChunks(page, PAGE_SIZE)) {
+        await eraseReactions(messages.map(message => message.ref));
         await eraseMessages(objectStore, messages);
       }
     },

@@ -16,10 +16,9 @@ const DELETED_MESSAGE_FIELDS = {
   ...Object.fromEntries(CONTENT_FIELDS.map(field => [field, FieldValue.delete()])),
 };
 
-const eraseContent = async (objectStore, messageRefs) => {
+const eraseContent = async (objectStore, messageRefs, batch) => {
   // Both documents are read at one time, since a concurrent release moves the mediaKey.
   const snapshots = await getDocuments(messageRefs.flatMap(ref => [ref, getContentRef(ref)]));
-  const batch = getFirestore().batch();
   const removals = [];
   for (const [messageSnapshot, contentSnapshot] of splitIntoChunks(snapshots, 2)) {
     const { mediaKey } = getMessageContent(messageSnapshot, contentSnapshot);
@@ -37,34 +36,45 @@ const eraseContent = async (objectStore, messageRefs) => {
   await completeMediaRemovals(objectStore, removals);
 };
 
-const eraseReferences = async (conversationId, messageIds) => {
-  const conversationRef = getConversationRef(conversationId);
-  const queries = splitIntoChunks(messageIds, MAX_IN_FILTER_VALUE_COUNT).flatMap(ids =>
-    ['receipts', 'reactions'].map(name =>
-      conversationRef.collection(name).where('messageId', 'in', ids),
-    ),
-  );
-  await Promise.all([
-    ...queries.map(deleteMatches),
-    conversationRef.get().then(snapshot => markLastMessageDeleted(snapshot, messageIds)),
-  ]);
-};
-
-/**
- * Turns up to 100 messages, of any conversations, into "deleted" markers, and removes their
- * content, media, receipts and reactions. The marker is written last, so after an
- * interruption only the messages that are not marked need another call.
- */
-export const eraseMessages = async (objectStore, messageSnapshots) => {
-  const messageRefs = messageSnapshots.map(snapshot => snapshot.ref);
-  const refsByConversationId = groupBy(messageRefs, ref => ref.parent.parent.id);
-  await Promise.all(
-    [...refsByConversationId].map(([conversationId, refs]) =>
-      eraseReferences(
-        conversationId,
+/** Calls `handleConversation(conversationRef, messageIds)` for each conversation of `messageRefs`. */
+const forEachConversation = (messageRefs, handleConversation) =>
+  Promise.all(
+    [...groupBy(messageRefs, ref => ref.parent.parent.id)].map(([conversationId, refs]) =>
+      handleConversation(
+        getConversationRef(conversationId),
         refs.map(ref => ref.id),
       ),
     ),
   );
-  await eraseContent(objectStore, messageRefs);
+
+const deleteByMessageId = (collectionRef, messageIds) =>
+  Promise.all(
+    splitIntoChunks(messageIds, MAX_IN_FILTER_VALUE_COUNT).map(ids =>
+      deleteMatches(collectionRef.where('messageId', 'in', ids)),
+    ),
+  );
+
+export const eraseReactions = messageRefs =>
+  forEachConversation(messageRefs, (conversationRef, messageIds) =>
+    deleteByMessageId(conversationRef.collection('reactions'), messageIds),
+  );
+
+/**
+ * Turns up to 100 messages, of any conversations, into "deleted" markers, and removes their
+ * content, media and receipts. The markers are committed last, in `batch`, so after an
+ * interruption only the messages that are not marked need another call.
+ */
+export const eraseMessages = async (
+  objectStore,
+  messageSnapshots,
+  batch = getFirestore().batch(),
+) => {
+  const messageRefs = messageSnapshots.map(snapshot => snapshot.ref);
+  await forEachConversation(messageRefs, (conversationRef, messageIds) =>
+    Promise.all([
+      deleteByMessageId(conversationRef.collection('receipts'), messageIds),
+      conversationRef.get().then(snapshot => markLastMessageDeleted(snapshot, messageIds)),
+    ]),
+  );
+  await eraseContent(objectStore, messageRefs, batch);
 };

@@ -59,6 +59,12 @@ describe('after an account with every kind of data is deleted', () => {
       text: friendText,
     });
     await arrangeReaction({ conversationId: directId, messageId, user, emoji: '👍' });
+    await arrangeReaction({
+      conversationId: directId,
+      messageId: unlockedId,
+      user: friend,
+      emoji: '👍',
+    });
     await callHandler(user, 'sendMessage', {
       conversationId: directId,
       messageId: randomUUID(),
@@ -128,6 +134,12 @@ describe('after an account with every kind of data is deleted', () => {
       senderId: user.uid,
       state: 'deleted',
     });
+  });
+
+  test("the friend's reaction to a sent message is gone", async () => {
+    const reactions = await readCollection(`conversations/${directId}/reactions`);
+
+    expect(reactions.filter(reaction => reaction.userId === friend.uid)).toEqual([]);
   });
 
   test.each([

@@ -8,6 +8,7 @@ import {
   sendMedia,
   sendText,
 } from '../support/messages.js';
+import { ERASURE_TEST_TIMEOUT_MS, waitForErasure } from '../support/waitForErasure.js';
 
 test.each([
   ['locked', 3600000],
@@ -28,16 +29,33 @@ test.each([
   expect(await listDocuments(conversationId, `messages/${messageId}/content`)).toEqual([]);
 });
 
-test('deleting a message removes its receipts and reactions', async () => {
-  const { sender, recipient, conversationId } = await arrangeDirectChat();
+test('deleting a message removes its receipts', async () => {
+  const { sender, conversationId } = await arrangeDirectChat();
   const reference = await sendText(sender, conversationId);
-  await arrangeReaction({ ...reference, user: recipient, emoji: '👍' });
 
   await sender.callFunction('deleteMessage', reference);
 
   expect(await listDocuments(conversationId, 'receipts')).toEqual([]);
-  expect(await listDocuments(conversationId, 'reactions')).toEqual([]);
 });
+
+test(
+  "deleting a message removes its reactions, and no other message's",
+  async () => {
+    const { sender, recipient, conversationId } = await arrangeDirectChat();
+    const reference = await sendText(sender, conversationId);
+    const otherReference = await sendText(sender, conversationId);
+    await arrangeReaction({ ...reference, user: recipient, emoji: '👍' });
+    await arrangeReaction({ ...otherReference, user: recipient, emoji: '👍' });
+
+    await sender.callFunction('deleteMessage', reference);
+
+    await waitForErasure(conversationId);
+    expect(await listDocuments(conversationId, 'reactions')).toMatchObject([
+      { messageId: otherReference.messageId },
+    ]);
+  },
+  ERASURE_TEST_TIMEOUT_MS,
+);
 
 test('deleting a message removes its object', async () => {
   const { sender, conversationId } = await arrangeDirectChat();

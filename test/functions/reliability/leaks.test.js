@@ -24,6 +24,7 @@ import {
   uploadMedia,
 } from '../support/messages.js';
 import { callEveryCallable, readFirestore } from '../support/collectClientData.js';
+import { ERASURE_TEST_TIMEOUT_MS, waitForErasure } from '../support/waitForErasure.js';
 
 jest.mock('firebase-functions/logger');
 
@@ -66,6 +67,8 @@ const arrangeScenario = async () => {
 
 const releaseScenario = async ({ conversationId, references, messageRefs }) => {
   const services = createDevDependencies(ports);
+  // expireLock updates every receipt, so the removed member's must be deleted by then.
+  await waitForErasure(conversationId);
   await Promise.all(references.map(expireLock));
   const messages = await loadPendingMessages(await adminFirestore.getAll(...messageRefs));
   const releasedMessages = await releaseMessages(services.clock, messages);
@@ -110,7 +113,7 @@ describe('after unlockAt', () => {
     scenario = await arrangeScenario();
     await releaseScenario(scenario);
     visibleData = await collectVisibleData([...EXCLUDED_ROLES, 'recipient'], scenario);
-  });
+  }, ERASURE_TEST_TIMEOUT_MS);
 
   test.each(EXCLUDED_ROLES)('the %s obtains no content', role => {
     expect(findSecrets(visibleData[role], scenario)).toEqual([]);

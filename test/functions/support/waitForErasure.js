@@ -6,7 +6,7 @@ const ERASURE_TIMEOUT_MS = 120_000;
 
 export const ERASURE_TEST_TIMEOUT_MS = ERASURE_TIMEOUT_MS + 60_000;
 
-/** Waits until each deletion job of an account or a conversation has finished its first pass. */
+/** Waits until each deletion job for `targetId` has finished its first pass. */
 export const waitForErasure = targetId =>
   waitUntil(
     async () => {
