@@ -68,7 +68,7 @@ const showDirectChat = async ({ openPhone }) => {
   return phone;
 };
 
-const showGroupChat = async ({ openPhone }) => {
+const showGroupChat = async ({ openPhone, t }) => {
   const [mira, yusuf, lea, max] = await Promise.all([
     arrangeAccount({ displayName: 'Mira', emoji: '🦉' }),
     arrangeAccount({ displayName: 'يوسف', emoji: '🌵' }),
@@ -102,6 +102,7 @@ const showGroupChat = async ({ openPhone }) => {
 
   const phone = await showChat(openPhone, mira, 'Cup final');
   await phone.page.getByText('👍 2').waitFor();
+  await phone.page.getByText(`· ${t('conversation.status.opened')}`).waitFor();
   return phone;
 };
 
